@@ -1,0 +1,2 @@
+export { createI18n, LANGUAGE_NAMES } from './createI18n';
+export { useFormat, type Format } from './useFormat';

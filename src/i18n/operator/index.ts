@@ -1,0 +1,6 @@
+import en from './en.json';
+import hi from './hi.json';
+import mr from './mr.json';
+import ta from './ta.json';
+
+export const operator = { en, hi, mr, ta };
