@@ -1,0 +1,20 @@
+import type { Language } from '@arzi/domain';
+import type { Page } from 'playwright-core';
+import type { PreviewOptions } from '../preview/previewOptions';
+
+export interface ScenarioContext {
+  page: Page;
+  language: Language;
+  /** Loads the preview. `options.language` defaults to the run's language. */
+  open: (options: PreviewOptions) => Promise<void>;
+  /** Translates `namespace:key` into the run's language. */
+  t: (key: string, values?: Record<string, unknown>) => string;
+  /** Writes `build/screenshots/<name>.png`. Wait for the expected content first. */
+  capture: (name: string) => Promise<void>;
+}
+
+/** Each file in `scenarios/` exports `scenarios: Scenario[]`. */
+export interface Scenario {
+  name: string;
+  run: (context: ScenarioContext) => Promise<void>;
+}

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { createThemedStyles, RADIUS } from '../../theme';
+
+interface Props {
+  /** From 0 to 1. */
+  progress: number;
+  label: string;
+}
+
+export function ProgressBar({ progress, label }: Props) {
+  const styles = useStyles();
+  const percent = Math.round(progress * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.divider,
+  },
+  fill: { height: '100%', backgroundColor: colors.accent },
+}));

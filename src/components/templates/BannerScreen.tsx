@@ -1,0 +1,83 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROL_HEIGHT, SPACING } from '../../theme';
+import { InverseSurface } from '../basics/InverseSurface';
+import { Text } from '../basics/Text';
+import { SearchField, type SearchFieldProps } from '../inputs/SearchField';
+import { BuildingIllustration } from './BuildingIllustration';
+import { ScreenFrame } from './ScreenFrame';
+
+// Half of the search field's height.
+const SEARCH_OVERLAP = 26;
+
+interface Props extends PropsWithChildren {
+  title: string;
+  topContent?: ReactNode;
+  search?: SearchFieldProps;
+  banner?: ReactNode;
+  footer?: ReactNode;
+  isTabRoot?: boolean;
+}
+
+export function BannerScreen({
+  title,
+  topContent,
+  search,
+  banner,
+  footer,
+  isTabRoot,
+  children,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ScreenFrame footer={footer} isTabRoot={isTabRoot} hasDarkHeader>
+      <InverseSurface
+        testID="screen-header"
+        style={[styles.header, { paddingTop: insets.top }]}
+      >
+        <View
+          aria-hidden
+          style={[styles.illustration, search && styles.aboveSearch]}
+        >
+          <BuildingIllustration />
+        </View>
+        <View style={styles.topContent}>{topContent}</View>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.title, search && styles.titleAboveSearch]}
+        >
+          {title}
+        </Text>
+      </InverseSurface>
+      {search && (
+        <View style={styles.search}>
+          <SearchField {...search} />
+        </View>
+      )}
+      {banner}
+      <View style={styles.body}>{children}</View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.screen },
+  illustration: { position: 'absolute', right: SPACING.screen, bottom: 0 },
+  aboveSearch: { bottom: SEARCH_OVERLAP - 2 },
+  topContent: {
+    minHeight: CONTROL_HEIGHT,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+  },
+  title: { minHeight: 64, marginRight: 132, marginBottom: SPACING.screen },
+  titleAboveSearch: { marginBottom: SEARCH_OVERLAP + SPACING.lg },
+  search: {
+    marginTop: -SEARCH_OVERLAP,
+    paddingHorizontal: SPACING.screen,
+    paddingBottom: SPACING.xs,
+  },
+  body: { flex: 1 },
+});

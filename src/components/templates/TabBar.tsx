@@ -1,0 +1,105 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createThemedStyles, FLOATING_SHADOW, SPACING } from '../../theme';
+import { Icon, type IconName } from '../basics/Icon';
+import { Touchable } from '../basics/Touchable';
+import { TabBarItem } from './TabBarItem';
+
+interface Props extends BottomTabBarProps {
+  /** The filled icon of each route, by route name. */
+  icons: Record<string, IconName>;
+  /** Adds the raised QR button in the middle. */
+  onScan?: () => void;
+}
+
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  icons,
+  onScan,
+}: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  const tabs = state.routes.map((route, index) => {
+    const options = descriptors[route.key]?.options;
+    const isSelected = index === state.index;
+
+    function selectTab() {
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
+      if (!isSelected && !event.defaultPrevented) {
+        navigation.navigate(route.name, route.params);
+      }
+    }
+
+    return (
+      <TabBarItem
+        key={route.key}
+        label={options?.title ?? route.name}
+        icon={icons[route.name] ?? 'ellipse'}
+        badge={options?.tabBarBadge}
+        isSelected={isSelected}
+        onPress={selectTab}
+      />
+    );
+  });
+  const middleIndex = Math.ceil(tabs.length / 2);
+
+  return (
+    <View
+      role="tablist"
+      testID="tab-bar"
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) },
+      ]}
+    >
+      <View style={[styles.group, { flex: onScan ? 1 : middleIndex }]}>
+        {tabs.slice(0, middleIndex)}
+      </View>
+      {onScan && (
+        <Touchable
+          aria-label={t('tabs.scan')}
+          onPress={() => onScan()}
+          style={styles.scanButton}
+        >
+          <Icon name="qr-code" size={26} color="onAccent" />
+        </Touchable>
+      )}
+      <View
+        style={[styles.group, { flex: onScan ? 1 : tabs.length - middleIndex }]}
+      >
+        {tabs.slice(middleIndex)}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  group: { flexDirection: 'row' },
+  scanButton: {
+    width: 64,
+    height: 64,
+    marginTop: -SPACING.screen,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 4,
+    borderColor: colors.surface,
+    borderRadius: 20,
+    backgroundColor: colors.accent,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));
