@@ -76,9 +76,8 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 .large-text [dir='auto']:not([aria-hidden='true'], [aria-hidden='true'] *) {
   zoom: 2;
 }
-.large-text
-  [data-testid='screen-header']
-  [dir='auto']:not([aria-hidden='true']) {
+.large-text [data-testid='pinned-text'][dir],
+.large-text [data-testid='pinned-text'] > [dir] {
   zoom: 1.3 !important;
 }
 .large-text [data-testid='tab-bar'] [dir='auto'] {

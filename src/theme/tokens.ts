@@ -20,4 +20,7 @@ export const RADIUS = {
 export const CONTROL_HEIGHT = 56;
 export const MIN_TOUCH_SIZE = 48;
 
+/** Text outside the scroll view must leave room for the body. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 export type SpacingName = keyof typeof SPACING;

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.screen,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xxl,
   },
   action: { alignSelf: 'center', minWidth: '78%', maxWidth: '100%' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { InverseSurface } from '../basics/InverseSurface';
 import { Text } from '../basics/Text';
@@ -18,7 +18,12 @@ export function OfflineBanner({ message, onPress }: Props) {
   const banner = (
     <InverseSurface style={styles.banner}>
       <Icon name="cloud-offline-outline" color="accent" />
-      <Text variant="small" style={styles.text}>
+      <Text
+        testID="pinned-text"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        variant="small"
+        style={styles.text}
+      >
         <Text variant="smallStrong">{t('offline')}</Text>
         {message ? ` ${message}` : null}
       </Text>

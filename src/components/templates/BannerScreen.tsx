@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTROL_HEIGHT, SPACING } from '../../theme';
+import { CONTROL_HEIGHT, MAX_PINNED_FONT_SCALE, SPACING } from '../../theme';
 import { InverseSurface } from '../basics/InverseSurface';
 import { Text } from '../basics/Text';
 import { SearchField, type SearchFieldProps } from '../inputs/SearchField';
@@ -10,6 +10,9 @@ import { ScreenFrame } from './ScreenFrame';
 
 // Half of the search field's height.
 const SEARCH_OVERLAP = 26;
+const MIN_ILLUSTRATED_WIDTH = 360;
+// A longer word, common in Tamil, would break beside the illustration.
+const MAX_ILLUSTRATED_WORD_LENGTH = 12;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -30,24 +33,33 @@ export function BannerScreen({
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIllustration =
+    width / fontScale >= MIN_ILLUSTRATED_WIDTH &&
+    title.split(/\s/).every(word => word.length <= MAX_ILLUSTRATED_WORD_LENGTH);
+
   return (
     <ScreenFrame footer={footer} isTabRoot={isTabRoot} hasDarkHeader>
-      <InverseSurface
-        testID="screen-header"
-        style={[styles.header, { paddingTop: insets.top }]}
-      >
-        <View
-          aria-hidden
-          style={[styles.illustration, search && styles.aboveSearch]}
-        >
-          <BuildingIllustration />
-        </View>
+      <InverseSurface style={[styles.header, { paddingTop: insets.top }]}>
+        {hasIllustration && (
+          <View
+            aria-hidden
+            style={[styles.illustration, search && styles.aboveSearch]}
+          >
+            <BuildingIllustration />
+          </View>
+        )}
         <View style={styles.topContent}>{topContent}</View>
         <Text
           role="heading"
           variant="title"
-          maxFontSizeMultiplier={1.3}
-          style={[styles.title, search && styles.titleAboveSearch]}
+          testID="pinned-text"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={[
+            styles.title,
+            hasIllustration && styles.illustratedTitle,
+            search && styles.titleAboveSearch,
+          ]}
         >
           {title}
         </Text>
@@ -72,7 +84,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'center',
   },
-  title: { minHeight: 64, marginRight: 132, marginBottom: SPACING.screen },
+  title: { marginBottom: SPACING.screen },
+  illustratedTitle: { minHeight: 64, marginRight: 132 },
   titleAboveSearch: { marginBottom: SEARCH_OVERLAP + SPACING.lg },
   search: {
     marginTop: -SEARCH_OVERLAP,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, SPACING } from '../../theme';
+import { CONTROL_HEIGHT, MAX_PINNED_FONT_SCALE, SPACING } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 
@@ -13,9 +13,6 @@ export interface HeaderBarProps {
   isTabRoot?: boolean;
 }
 
-// The header is pinned, so unlimited scaling would leave no room for the body.
-const MAX_FONT_SCALE = 1.3;
-
 export function HeaderBar({
   title,
   subtitle,
@@ -25,19 +22,19 @@ export function HeaderBar({
 }: HeaderBarProps) {
   const { t } = useTranslation();
   return (
-    <View
-      testID="screen-header"
-      style={[styles.bar, onBack && styles.withBack]}
-    >
+    <View style={[styles.bar, onBack && styles.withBack]}>
       {onBack && (
         <IconButton icon="arrow-back" label={t('back')} onPress={onBack} />
       )}
-      <View style={[styles.titles, isTabRoot && styles.inlineTitles]}>
+      <View
+        testID="pinned-text"
+        style={[styles.titles, isTabRoot && styles.inlineTitles]}
+      >
         {title ? (
           <Text
             role="heading"
             variant={isTabRoot ? 'title' : 'heading'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {title}
           </Text>
@@ -46,7 +43,7 @@ export function HeaderBar({
           <Text
             variant="small"
             color="secondaryText"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -61,38 +61,37 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) },
       ]}
     >
-      <View style={[styles.group, { flex: onScan ? 1 : middleIndex }]}>
-        {tabs.slice(0, middleIndex)}
-      </View>
-      {onScan && (
-        <Touchable
-          aria-label={t('tabs.scan')}
-          onPress={() => onScan()}
-          style={styles.scanButton}
-        >
-          <Icon name="qr-code" size={26} color="onAccent" />
-        </Touchable>
+      {onScan ? (
+        <>
+          <View style={styles.group}>{tabs.slice(0, middleIndex)}</View>
+          <Touchable
+            aria-label={t('tabs.scan')}
+            onPress={() => onScan()}
+            style={styles.scanButton}
+          >
+            <Icon name="qr-code" size={26} color="onAccent" />
+          </Touchable>
+          <View style={styles.group}>{tabs.slice(middleIndex)}</View>
+        </>
+      ) : (
+        tabs
       )}
-      <View
-        style={[styles.group, { flex: onScan ? 1 : tabs.length - middleIndex }]}
-      >
-        {tabs.slice(middleIndex)}
-      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    paddingHorizontal: 2,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  group: { flexDirection: 'row' },
+  group: { flex: 1, flexDirection: 'row' },
   scanButton: {
-    width: 64,
-    height: 64,
+    width: 60,
+    height: 60,
     marginTop: -SPACING.screen,
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import {
   CONTROL_HEIGHT,
   createThemedStyles,
+  MIN_TOUCH_SIZE,
   RADIUS,
   SPACING,
 } from '../../theme';
@@ -71,7 +72,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     paddingTop: SPACING.sm,
   },
   pill: {
-    width: 52,
+    width: MIN_TOUCH_SIZE,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',
