@@ -19,7 +19,7 @@ export interface DeviceFiles {
    */
   getUploadBody(name: string): Promise<object>;
   readBytes(name: string): Promise<Uint8Array>;
-  /** Replaces the file atomically. */
+  /** Replaces any file of that name. An interrupted write leaves no partial file. */
   writeBytes(name: string, bytes: Uint8Array): Promise<void>;
   listNames(): Promise<string[]>;
   /** Resolves when the file does not exist. */
