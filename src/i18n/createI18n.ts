@@ -4,14 +4,6 @@ import type { Language } from '@arzi/domain';
 import { createInstance, type i18n } from 'i18next';
 import { NAMESPACES } from './namespaces';
 
-/** Each name is in its own language, so it is never translated. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  hi: 'हिन्दी',
-  mr: 'मराठी',
-  ta: 'தமிழ்',
-};
-
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({

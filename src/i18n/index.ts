@@ -1,2 +1,3 @@
-export { createI18n, LANGUAGE_NAMES } from './createI18n';
+export { LANGUAGE_NAMES } from '@arzi/domain';
+export { createI18n } from './createI18n';
 export { useFormat, type Format } from './useFormat';

@@ -1,8 +1,10 @@
 import {
   formatCalendarDate,
+  formatNumber,
   formatPaise,
   localizeText,
   type Language,
+  type LocalizedText,
 } from '@arzi/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
@@ -22,10 +24,6 @@ function createFormat(language: Language, t: TFunction) {
 
   function formatTime(instant: string) {
     return formatInstant(instant, { hour: 'numeric', minute: '2-digit' });
-  }
-
-  function formatNumber(value: number) {
-    return value.toLocaleString('en-IN', { maximumFractionDigits: 2 });
   }
 
   function formatRelativeDay(instant: string, now = new Date()) {
@@ -53,9 +51,10 @@ function createFormat(language: Language, t: TFunction) {
 
   return {
     language,
-    money: (paise: number) => formatPaise(paise),
+    money: formatPaise,
     number: formatNumber,
-    calendarDate: (date: string) => formatCalendarDate(date, language),
+    calendarDate: (date: string, month?: 'short' | 'long') =>
+      formatCalendarDate(date, language, month),
     date: (instant: string) =>
       formatInstant(instant, {
         day: 'numeric',
@@ -69,8 +68,7 @@ function createFormat(language: Language, t: TFunction) {
       `${formatInstant(instant, { day: 'numeric', month: 'long' })}, ${formatTime(instant)}`,
     relativeDay: formatRelativeDay,
     fileSize: formatFileSize,
-    localize: (text: Parameters<typeof localizeText>[0]) =>
-      localizeText(text, language),
+    localize: (text: LocalizedText | undefined) => localizeText(text, language),
   };
 }
 

@@ -1,4 +1,4 @@
-import { toSearchText } from '@arzi/domain';
+import { normalizeSearchText } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../basics/Text';
@@ -36,7 +36,7 @@ export function PickerSheet<Value extends string | number>({
   const [query, setQuery] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const matches = options.filter(({ label }) =>
-    toSearchText(label).includes(toSearchText(query)),
+    normalizeSearchText(label).includes(normalizeSearchText(query)),
   );
 
   function closeSheet() {
