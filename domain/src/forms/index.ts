@@ -1,0 +1,12 @@
+export * from './carryOverValues';
+export * from './compileForm';
+export * from './evaluateCondition';
+export * from './evaluateForm';
+export type { FieldError } from './fieldError';
+export * from './formatFieldValue';
+export { normalizeDigits } from './input/normalizeDigits';
+export * from './input/parseIdentityNumber';
+export * from './input/parseMobileNumber';
+export * from './input/parseTypedDate';
+export * from './input/parseTypedNumber';
+export { getMaxLength, getMaxRowCount } from './limits';
