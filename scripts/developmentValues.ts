@@ -1,0 +1,12 @@
+import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../dev/emulators/settings';
+
+const { auth, firestore, functions } = getPorts(0);
+const EMULATOR_HOSTS = [LOOPBACK_HOST, 'localhost', '10.0.2.2'];
+
+/** Text that no production bundle may contain. */
+export const DEVELOPMENT_VALUES = [
+  PROJECT_ID,
+  ...EMULATOR_HOSTS.flatMap(host =>
+    [auth, firestore, functions].map(port => `${host}:${port}`),
+  ),
+];
