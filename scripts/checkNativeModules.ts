@@ -1,10 +1,6 @@
-import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import {
-  readReactNativeOutput,
-  ROOT_DIRECTORY,
-  runReactNative,
-} from './reactNativeCli';
+import { readReactNativeOutput, ROOT_DIRECTORY } from './reactNativeCli';
 import { PLATFORMS, type Platform } from './variants';
 
 interface CliConfig {
@@ -12,6 +8,10 @@ interface CliConfig {
 }
 
 const CODEGEN_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/codegen');
+const APP_SPEC_FILE_NAMES = [
+  'NativeDocumentPrinterSpec.java',
+  'ArziSpecs-generated.mm',
+];
 const PACKAGE_NAME_PATTERN = /^node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 function isNativePackage(packageName: string): boolean {
@@ -41,11 +41,12 @@ export function findUnlinkedPackages(modulePaths: string[]): string[] {
 /** Runs codegen for the app and its libraries, and checks the app's output. */
 export function findCodegenProblems(): string[] {
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
-  runReactNative(['codegen', '--outputPath', CODEGEN_DIRECTORY]);
-  return [
-    'android/app/build/generated/source/codegen/java/org/arzi/specs/NativeDocumentPrinterSpec.java',
-    'build/generated/ios/ReactCodegen/ArziSpecs/ArziSpecs.h',
-  ]
-    .filter(file => !existsSync(path.join(CODEGEN_DIRECTORY, file)))
-    .map(file => `codegen did not write ${file}`);
+  readReactNativeOutput(['codegen', '--outputPath', CODEGEN_DIRECTORY]);
+  const generatedNames = readdirSync(CODEGEN_DIRECTORY, {
+    recursive: true,
+    withFileTypes: true,
+  }).map(entry => entry.name);
+  return APP_SPEC_FILE_NAMES.filter(name => !generatedNames.includes(name)).map(
+    name => `codegen did not write ${name}`,
+  );
 }

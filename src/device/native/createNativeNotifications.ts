@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   type Event,
@@ -39,6 +40,7 @@ async function showNotification(notification: LocalNotification) {
       channelId: CHANNEL_ID,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text: escapeForPlatform(body) },
     },
   });
 }
