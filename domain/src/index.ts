@@ -18,3 +18,4 @@ export * from './model/proofs';
 export * from './model/totals';
 export * from './definitions';
 export * from './workflow';
+export * from './documents';
