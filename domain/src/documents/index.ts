@@ -1,0 +1,5 @@
+export * from './contracts';
+export * from './document';
+export * from './files';
+export * from './qrCode';
+export * from './verification';
