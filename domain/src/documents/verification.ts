@@ -115,3 +115,15 @@ export function verifyDocumentRecord(
     }),
   };
 }
+
+export const VERIFICATION_TONES = {
+  valid: 'success',
+  expired: 'attention',
+  redeemed: 'attention',
+  superseded: 'attention',
+  foreign: 'attention',
+  revoked: 'error',
+  altered: 'error',
+  forged: 'error',
+  unknown: 'error',
+} as const satisfies Record<VerificationStatus, string>;
