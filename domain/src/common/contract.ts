@@ -22,3 +22,6 @@ export function defineContract<
 >(contract: Contract<Request, Response>): Contract<Request, Response> {
   return contract;
 }
+
+/** Mumbai, so that citizens' data is processed in India. */
+export const FUNCTIONS_REGION = 'asia-south1';

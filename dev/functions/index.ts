@@ -1,0 +1,17 @@
+import { FUNCTIONS_REGION } from '@arzi/domain';
+import { initializeApp } from 'firebase-admin/app';
+import { onRequest } from 'firebase-functions/https';
+import { createLazyServer } from '../../functions/src/core/createServer';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { serveCommand } from '../commands/serveCommand';
+import { createDevProviders } from './createDevProviders';
+
+const getServer = createLazyServer(initializeApp, createDevProviders);
+const options = { region: FUNCTIONS_REGION, timeoutSeconds: 540 };
+
+module.exports = {
+  ...createFunctions(getServer),
+  runDevCommand: onRequest(options, (request, response) =>
+    serveCommand(getServer(), request, response),
+  ),
+};

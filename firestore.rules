@@ -1,0 +1,206 @@
+rules_version = '2';
+
+// Everything that is not allowed here is denied. Clients write only what their user owns.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    function getStaff() {
+      return get(/databases/$(database)/documents/staff/$(request.auth.uid)).data;
+    }
+
+    // The token and the staff document must agree, so a revoked grant stops working at once.
+    function isStaff() {
+      return request.auth != null
+        && request.auth.token.get('tenantId', null) != null
+        && request.auth.token.tenantId == getStaff().tenantId;
+    }
+
+    function hasRole(role) {
+      return isStaff() && role in request.auth.token.roles && role in getStaff().roles;
+    }
+
+    function isTenantAdmin(tenantId) {
+      return hasRole('tenantAdmin') && request.auth.token.tenantId == tenantId;
+    }
+
+    function isDepartmentAdmin(departmentId) {
+      return hasRole('admin') && departmentId in getStaff().adminDepartmentIds;
+    }
+
+    function isDesigner(departmentId) {
+      return hasRole('designer') && departmentId in getStaff().designerDepartmentIds;
+    }
+
+    function isApplicantSide(application) {
+      return isUser(application.applicantUid) || (isUser(application.operatorUid) && hasRole('operator'));
+    }
+
+    function isInvolvedStaff(application) {
+      return (isStaff() && application.officeKeys.hasAny(getStaff().officeKeys))
+        || isDepartmentAdmin(application.departmentId);
+    }
+
+    function isInOwnQueue(application) {
+      return isStaff()
+        && (application.queueKey in getStaff().queueKeys || application.escalationQueueKey in getStaff().queueKeys);
+    }
+
+    function getApplication(applicationId) {
+      return get(/databases/$(database)/documents/applications/$(applicationId)).data;
+    }
+
+    function canReadApplication(application) {
+      return isApplicantSide(application) || isInvolvedStaff(application);
+    }
+
+    // Staff do not see the internal record of their own application.
+    function canReadInternalData(application) {
+      return isInvolvedStaff(application) && !isUser(application.applicantUid);
+    }
+
+    function getChangedKeys() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
+    function isValidPerson(person) {
+      return person.get('name', '') is string && person.get('name', '').size() <= 120
+        && (person.get('dob', null) == null || person.dob.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
+        && person.get('gender', null) in [null, 'female', 'male', 'transgender'];
+    }
+
+    match /tenants/{tenantId} {
+      allow read: if true;
+    }
+
+    match /departments/{departmentId} {
+      allow read: if true;
+    }
+
+    match /offices/{officeId} {
+      allow read: if true;
+    }
+
+    match /services/{serviceId} {
+      allow read: if true;
+
+      match /versions/{version} {
+        allow read: if true;
+      }
+    }
+
+    match /endpoints/{endpointId} {
+      allow read: if isTenantAdmin(resource.data.tenantId)
+        || (hasRole('designer') && request.auth.token.tenantId == resource.data.tenantId);
+    }
+
+    match /users/{uid} {
+      function isValidProfile(profile) {
+        return profile.uid == uid && profile.formatVersion == 1
+          && isValidPerson(profile)
+          && profile.get('language', 'en') in ['en', 'hi', 'mr', 'ta'];
+      }
+
+      // The owner can clear identityVerified and never set it. Editing the matched details must clear it.
+      function keepsIdentityHonest(profile) {
+        return profile.get('identityVerified', false) == false
+          || !getChangedKeys().hasAny(['name', 'dob', 'gender', 'identityVerified']);
+      }
+
+      allow get: if isUser(uid);
+      allow create: if isUser(uid) && isValidProfile(request.resource.data)
+        && request.resource.data.keys().hasOnly(['formatVersion', 'uid', 'name', 'dob', 'gender', 'language', 'identityVerified'])
+        && request.resource.data.get('identityVerified', false) == false;
+      allow update: if isUser(uid) && isValidProfile(request.resource.data)
+        && getChangedKeys().hasOnly(['name', 'dob', 'gender', 'language', 'identityVerified'])
+        && keepsIdentityHonest(request.resource.data);
+
+      match /drafts/{draftId} {
+        allow read, delete: if isUser(uid);
+        allow create, update: if isUser(uid)
+          && !request.resource.data.keys().hasAny(['identityVerified', 'signed', 'status', 'feePaise']);
+      }
+
+      match /beneficiaries/{beneficiaryId} {
+        allow read, delete: if isUser(uid);
+        allow create, update: if isUser(uid) && isValidPerson(request.resource.data);
+      }
+
+      match /subscriptions/{subscriptionId} {
+        function isValidSubscription(subscription) {
+          return subscription.uid == uid
+            && subscription.channels.hasOnly(['push', 'sms', 'email'])
+            && (subscription.targetType == 'service'
+              || (subscription.targetType == 'application' && isApplicantSide(getApplication(subscription.targetId))));
+        }
+
+        allow read, delete: if isUser(uid);
+        allow create, update: if isUser(uid) && isValidSubscription(request.resource.data);
+      }
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(uid);
+        allow update: if isUser(uid) && getChangedKeys().hasOnly(['read', 'acknowledged'])
+          && request.resource.data.read is bool
+          && request.resource.data.get('acknowledged', false) is bool;
+      }
+    }
+
+    match /staff/{uid} {
+      allow read: if isUser(uid) || isTenantAdmin(resource.data.tenantId);
+    }
+
+    match /applications/{applicationId} {
+      allow read: if canReadApplication(resource.data) || isInOwnQueue(resource.data);
+
+      match /actions/{actionId} {
+        allow read: if canReadApplication(getApplication(applicationId));
+      }
+
+      match /notes/{actionId} {
+        allow read: if canReadInternalData(getApplication(applicationId));
+      }
+    }
+
+    match /officialData/{applicationId} {
+      allow get: if canReadInternalData(getApplication(applicationId));
+    }
+
+    match /documents/{documentId} {
+      allow read: if canReadApplication(getApplication(resource.data.applicationId));
+    }
+
+    match /payments/{paymentId} {
+      allow read: if canReadApplication(getApplication(resource.data.applicationId));
+    }
+
+    match /feedback/{applicationId} {
+      allow get: if canReadApplication(getApplication(applicationId));
+    }
+
+    match /identityChecks/{checkId} {
+      allow get: if isUser(resource.data.uid);
+    }
+
+    match /signatures/{signatureId} {
+      allow get: if isUser(resource.data.uid);
+    }
+
+    match /dailyTotals/{totalsId} {
+      allow read: if isDepartmentAdmin(resource.data.departmentId);
+    }
+
+    match /definitionDrafts/{draftId} {
+      function isOwnedDraft(draft) {
+        return isUser(draft.ownerUid) && isDesigner(draft.departmentId);
+      }
+
+      allow read: if isDesigner(resource.data.departmentId);
+      allow create: if isOwnedDraft(request.resource.data);
+      allow update: if isOwnedDraft(resource.data) && isOwnedDraft(request.resource.data);
+      allow delete: if isOwnedDraft(resource.data);
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import type { Feature, ScheduledTask } from './core/feature';
+import { runDueJobs } from './jobs/runJob';
+
+const FEATURES: Feature[] = [];
+
+export const CALLABLES = FEATURES.flatMap(feature => feature.callables ?? []);
+/** Matched in the order of `FEATURES`. */
+export const ROUTES = FEATURES.flatMap(feature => feature.routes ?? []);
+export const JOB_HANDLERS = FEATURES.flatMap(
+  feature => feature.jobHandlers ?? [],
+);
+export const SCHEDULED_TASKS: ScheduledTask[] = [
+  {
+    name: 'retryDueJobs',
+    schedule: 'every 1 minutes',
+    async run(context) {
+      await runDueJobs(context, JOB_HANDLERS);
+    },
+  },
+  ...FEATURES.flatMap(feature => feature.scheduledTasks ?? []),
+];

@@ -1,0 +1,16 @@
+import type { SmsGateway } from './sms';
+import type { WebServiceClient } from './webService';
+
+/** Asynchronous because the development clock is shared between processes. */
+export interface ServerClock {
+  readTime(): Promise<Date>;
+}
+
+/** What differs between production, development and tests. */
+export interface Providers {
+  clock: ServerClock;
+  /** Keys the hashes of OTPs and identity numbers, and derived ids. It must never change. */
+  hashKey: string;
+  sms: SmsGateway;
+  webService: WebServiceClient;
+}

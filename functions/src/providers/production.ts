@@ -1,0 +1,26 @@
+import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
+import { z } from 'zod';
+import type { Providers } from '.';
+import { connectorSettingsSchema } from './connector';
+import { createSmsGateway } from './sms';
+import { createWebServiceClient } from './webService';
+
+/** The JSON in the `ARZI_SETTINGS` secret. */
+export const settingsSchema = z.object({
+  hashKey: z.string().min(32),
+  /** By provider name. A provider that is absent reports "unavailable". */
+  connectors: z.record(z.string(), connectorSettingsSchema).default({}),
+});
+
+export function createProductionProviders(
+  settings: z.infer<typeof settingsSchema>,
+): Providers {
+  const { connectors } = settings;
+  return {
+    clock: { readTime: async () => new Date() },
+    hashKey: settings.hashKey,
+    sms: createSmsGateway(connectors.sms),
+    // Tenants choose endpoint URLs, so private and link-local addresses are refused.
+    webService: createWebServiceClient(new RequestFilteringHttpsAgent()),
+  };
+}

@@ -1,0 +1,70 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { text } from 'node:stream/consumers';
+import { runWithEmulators } from '../dev/emulators/startEmulators';
+
+const jestArguments = process.argv.slice(2);
+const maxWorkers =
+  process.env.ARZI_TEST_WORKERS ?? String(Math.min(availableParallelism(), 4));
+
+const STAGES = [
+  { projects: ['unit', 'app'], needsEmulators: false, maxWorkers },
+  { projects: ['server'], needsEmulators: true, maxWorkers },
+  // These share one emulator project and its clock, so their files run one at a time.
+  {
+    projects: ['acceptance', 'browser'],
+    needsEmulators: true,
+    maxWorkers: '1',
+  },
+];
+
+function spawnJest(stage, extraArguments, stdio) {
+  const stageArguments = [
+    '--maxWorkers',
+    stage.maxWorkers,
+    '--selectProjects',
+    ...stage.projects,
+  ];
+  return spawn(
+    process.execPath,
+    [
+      require.resolve('jest/bin/jest'),
+      ...jestArguments,
+      ...extraArguments,
+      ...stageArguments,
+    ],
+    { stdio },
+  );
+}
+
+async function hasTests(stage) {
+  const listing = await text(
+    spawnJest(stage, ['--listTests'], ['ignore', 'pipe', 'inherit']).stdout,
+  );
+  return /\.test\.tsx?$/m.test(listing);
+}
+
+async function runStages(stages) {
+  for (const stage of stages) {
+    const [exitCode] = await once(spawnJest(stage, [], 'inherit'), 'exit');
+    if (exitCode !== 0) {
+      process.exitCode = 1;
+    }
+  }
+}
+
+async function runTests() {
+  const selections = await Promise.all(STAGES.map(hasTests));
+  const stages = STAGES.filter((_stage, index) => selections[index]);
+  if (stages.length === 0) {
+    throw new Error(`No test file matches ${jestArguments.join(' ')}`);
+  }
+  await runStages(stages.filter(stage => !stage.needsEmulators));
+  const emulatorStages = stages.filter(stage => stage.needsEmulators);
+  if (emulatorStages.length > 0) {
+    await runWithEmulators(() => runStages(emulatorStages));
+  }
+}
+
+void runTests();
