@@ -1,0 +1,52 @@
+import {
+  applicationSchema,
+  getServiceVersionPath,
+  resolveServiceVersion,
+  serviceVersionSchema,
+  type Application,
+  type ServiceVersion,
+} from '@arzi/domain';
+import { useMemo } from 'react';
+import { useLiveDocument } from './useLiveDocument';
+import type { Resource } from './useResource';
+
+export function useApplication(applicationId: string | null | undefined) {
+  return useLiveDocument(
+    applicationId ? `applications/${applicationId}` : null,
+    applicationSchema,
+  );
+}
+
+/** A published version never changes, so its cached copy is never marked as old. */
+export function useServiceVersion(
+  serviceId: string | null | undefined,
+  version: number | null | undefined,
+): Resource<ServiceVersion | null> {
+  const resource = useLiveDocument(
+    serviceId && version ? getServiceVersionPath(serviceId, version) : null,
+    serviceVersionSchema,
+    { isPublic: true },
+  );
+  // Keeping the first copy stops a compiled form from being rebuilt when the server answers.
+  const loadedKey = resource.data && `${serviceId}/${version}`;
+  // eslint-disable-next-line react-hooks/exhaustive-deps
+  const data = useMemo(() => resource.data, [loadedKey]);
+  return { ...resource, data, savedAt: undefined, isUpdating: false };
+}
+
+/** The definition that `application` runs on, which differs for an appeal. */
+export function useApplicationVersion(
+  application: Application | null | undefined,
+): Resource<ServiceVersion | null> {
+  const resource = useServiceVersion(
+    application?.serviceId,
+    application?.version,
+  );
+  const kind = application?.kind;
+  const data = useMemo(
+    () =>
+      resource.data && kind && resolveServiceVersion(resource.data, { kind }),
+    [resource.data, kind],
+  );
+  return { ...resource, data };
+}

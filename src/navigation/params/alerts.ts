@@ -1,0 +1,3 @@
+export type AlertParams = {
+  Subscriptions: undefined;
+};

@@ -1,0 +1,9 @@
+import type { FileRef } from '@arzi/domain';
+
+export type DocumentParams = {
+  Document: { documentId: string };
+  FileViewer: { file: FileRef };
+  MyDocuments: undefined;
+  Scan: undefined;
+  ScanResult: { content: string };
+};

@@ -1,0 +1,7 @@
+export type PaymentParams = {
+  Payment: { applicationId: string };
+  Wallet: undefined;
+  OperatorHome: undefined;
+  OperatorApplications: undefined;
+  ClaimApplication: undefined;
+};

@@ -1,0 +1,4 @@
+export type ReportParams = {
+  ServiceReport: { serviceId: string; reportId: string };
+  Export: { serviceId?: string } | undefined;
+};

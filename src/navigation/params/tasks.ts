@@ -1,0 +1,4 @@
+export type TaskParams = {
+  TaskDetail: { applicationId: string };
+  BulkAction: { applicationIds: string[] };
+};

@@ -1,0 +1,7 @@
+export type TrackingParams = {
+  ServiceDetail: { serviceId: string };
+  Tracker: { applicationId: string };
+  Reply: { applicationId: string };
+  Feedback: { applicationId: string };
+  Appeal: { applicationId: string };
+};

@@ -1,0 +1,15 @@
+import type { AppDependencies } from '../app/dependencies';
+import { createAuthService } from './authService';
+import { createCallableService } from './callableService';
+import { createDatabaseService } from './databaseService';
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices(dependencies: AppDependencies) {
+  const auth = createAuthService(dependencies.auth);
+  return {
+    auth,
+    callables: createCallableService(dependencies.functions),
+    database: createDatabaseService(dependencies.firestore),
+  };
+}

@@ -1,0 +1,55 @@
+import type { AppDependencies } from '../app/dependencies';
+import type { Unsubscribe } from '../device/types';
+import { createServices } from '../services/createServices';
+import { createCache } from './cache';
+import { createConnectivityStore } from './connectivityStore';
+import { createPreferencesStore } from './preferencesStore';
+import { createScopedStorage } from './scopedStorage';
+import { createSessionStore } from './sessionStore';
+
+export type AppCore = ReturnType<typeof createAppCore>;
+
+/** The services and stores that outlive a sign-out. */
+export function createAppCore(dependencies: AppDependencies) {
+  const { device, clock, crashReporter } = dependencies;
+  const services = createServices(dependencies);
+  const publicStorage = createScopedStorage(device.storage, 'public');
+  const connectivity = createConnectivityStore();
+  const preferences = createPreferencesStore(publicStorage);
+  const session = createSessionStore(
+    services.auth,
+    publicStorage,
+    reportStorageError,
+  );
+
+  function reportStorageError(error: unknown) {
+    crashReporter.record(error, { source: 'storage' });
+  }
+
+  function applyConnectivity(isOnline: boolean) {
+    if (isOnline !== connectivity.getState().isOnline) {
+      void services.database.setNetworkEnabled(isOnline);
+      connectivity.setState({ isOnline });
+    }
+  }
+
+  function startCore(): Unsubscribe {
+    preferences.getState().loadPreferences().catch(reportStorageError);
+    const subscriptions = [
+      device.connectivity.subscribe(applyConnectivity),
+      session.getState().startSession(),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }
+
+  return {
+    dependencies,
+    services,
+    connectivity,
+    preferences,
+    session,
+    publicCache: createCache(publicStorage, clock),
+    reportStorageError,
+    startCore,
+  };
+}
