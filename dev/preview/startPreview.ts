@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { LOOPBACK_HOST } from '../emulators/settings';
-import { PORT_OFFSET, PORTS } from '../emulators/ports';
+import { IS_PERSISTENT, PORTS } from '../emulators/ports';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
@@ -34,7 +34,13 @@ export async function startPreview(): Promise<PreviewServer> {
     logLevel: 'warn',
     define: {
       ...define,
-      'process.env.ARZI_PORT_OFFSET': JSON.stringify(String(PORT_OFFSET)),
+      // The page derives the emulators' ports from these, as this process does.
+      'process.env.ARZI_PORT_OFFSET': JSON.stringify(
+        process.env.ARZI_PORT_OFFSET ?? '0',
+      ),
+      'process.env.ARZI_PERSISTENT_EMULATORS': JSON.stringify(
+        String(IS_PERSISTENT),
+      ),
     },
     resolve: {
       alias: { 'react-native': 'react-native-web' },

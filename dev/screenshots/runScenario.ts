@@ -82,6 +82,7 @@ export async function runScenario(
     await scenario.run({
       page,
       language,
+      outputDirectory,
       capture,
       t: translateKey,
       open: async options => {

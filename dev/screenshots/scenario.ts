@@ -5,6 +5,8 @@ import type { PreviewOptions } from '../preview/previewOptions';
 export interface ScenarioContext {
   page: Page;
   language: Language;
+  /** For other output, such as a downloaded PDF. */
+  outputDirectory: string;
   /** Loads the preview. `options.language` defaults to the run's language. */
   open: (options: PreviewOptions) => Promise<void>;
   /** Translates `namespace:key` into the run's language. */

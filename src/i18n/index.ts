@@ -1,3 +1,2 @@
-export { LANGUAGE_NAMES } from '@arzi/domain';
 export { createI18n } from './createI18n';
 export { useFormat, type Format } from './useFormat';
