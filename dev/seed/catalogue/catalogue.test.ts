@@ -1,0 +1,51 @@
+import {
+  compileForm,
+  compileStepForm,
+  evaluateForm,
+  parseServiceVersion,
+} from '@arzi/domain';
+import { SAMPLE_FILE_REF } from '../../../test/support/definitionBuilders';
+import { SAMPLE_TENANTS } from '.';
+import { createSampleStepValues, createSampleValues } from './sampleValues';
+
+const today = '2027-01-11';
+const indexes = Array.from({ length: 60 }, (_, index) => index);
+const samples = SAMPLE_TENANTS.flatMap(sampleTenant =>
+  sampleTenant.definitions.map(definition => ({
+    ...sampleTenant,
+    definition,
+    serviceId: `${sampleTenant.tenant.id}-${definition.service.slug}`,
+  })),
+);
+
+describe.each(samples)('$serviceId', ({ serviceId, definition }) => {
+  const version = parseServiceVersion({
+    ...definition.content,
+    serviceId,
+    version: 1,
+    publishedAt: '2027-01-01T00:00:00Z',
+  });
+
+  it.each([
+    ['form', null],
+    ...version.steps.map(({ id }) => [`${id} step`, id]),
+  ])('has valid sample answers for its %s', (_, stepId) => {
+    const form = stepId
+      ? compileStepForm(version, stepId)
+      : compileForm(version);
+    const errors = indexes.flatMap(index => {
+      const contextValues = createSampleValues(version, {
+        today,
+        index,
+        file: SAMPLE_FILE_REF,
+      });
+      const values = stepId
+        ? createSampleStepValues(version, stepId, { today, index })
+        : contextValues;
+      return Object.entries(
+        evaluateForm(form, values, { today, contextValues }).errorsByKey,
+      );
+    });
+    expect(errors).toEqual([]);
+  });
+});
