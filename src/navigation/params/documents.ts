@@ -1,8 +1,10 @@
 import type { FileRef } from '@arzi/domain';
 
+import type { FileRef } from '@arzi/domain';
+
 export type DocumentParams = {
   Document: { documentId: string };
-  FileViewer: { file: FileRef };
+  FileViewer: { file: FileRef; title?: string };
   MyDocuments: undefined;
   Scan: undefined;
   ScanResult: { content: string };
