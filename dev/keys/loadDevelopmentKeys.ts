@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { link, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import {
-  parseSigningKeys,
+  signingKeysSchema,
   type SigningKeys,
 } from '../../functions/src/documents/signingKeys';
 import { generateSigningKeys } from './generateSigningKeys';
@@ -34,5 +34,5 @@ export async function loadDevelopmentKeys(
   if (!existsSync(keysPath)) {
     await createKeysFile(keysPath);
   }
-  return parseSigningKeys(await readFile(keysPath, 'utf8'));
+  return signingKeysSchema.parse(JSON.parse(await readFile(keysPath, 'utf8')));
 }

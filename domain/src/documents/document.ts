@@ -106,7 +106,9 @@ export function getDocumentStatus(
 }
 
 /** Whether the document is the result of an approval. */
-export function isEntitlement(kind: DocumentKind): boolean {
+export function isEntitlement(
+  kind: DocumentKind,
+): kind is 'certificate' | 'licence' | 'ticket' {
   return kind === 'certificate' || kind === 'licence' || kind === 'ticket';
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const signingKeysSchema = z.object({
+export const signingKeysSchema = z.object({
   /** The 32-byte Ed25519 seed, in hexadecimal. */
   qrSecretKey: z.string().regex(/^[0-9a-f]{64}$/i),
   /** An RSA key and its certificates, each in PEM. */
@@ -10,8 +10,3 @@ const signingKeysSchema = z.object({
 });
 
 export type SigningKeys = z.infer<typeof signingKeysSchema>;
-
-/** Parses the value of the DOCUMENT_SIGNING_KEYS secret. */
-export function parseSigningKeys(json: string): SigningKeys {
-  return signingKeysSchema.parse(JSON.parse(json));
-}

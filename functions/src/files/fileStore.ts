@@ -39,7 +39,7 @@ export function getNextReviewTime(context: Context): string {
 /** The hash is part of each id, so concurrent uploads of one file id never share a chunk. */
 export function listChunkReferences(context: Context, file: ChunkSet) {
   return Array.from({ length: file.chunkCount }, (_, index) =>
-    context.firestore.doc(`fileChunks/${file.id}_${file.sha256}_${index}`),
+    context.firestore.doc(`chunks/${file.id}_${file.sha256}_${index}`),
   );
 }
 
