@@ -1,13 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import type { Firestore } from 'firebase-admin/firestore';
+import { createDocumentEngine } from '../../functions/src/documents/documentEngine';
 import type { Providers } from '../../functions/src/providers';
+import { loadDevelopmentKeys } from '../keys/loadDevelopmentKeys';
+import { createFakeLocker } from './fakeLocker';
 import { createDevClock, deliverMessage } from './fakeState';
 import { createFakeWebService } from './fakeWebService';
+
+// This file and its bundle under build/ are both two directories deep.
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
 export function createDevProviders(firestore: Firestore): Providers {
   return {
     clock: createDevClock(firestore),
     hashKey: 'development-hash-key',
+    documentEngine: createDocumentEngine(
+      path.join(ROOT_DIRECTORY, 'functions/assets'),
+      () => loadDevelopmentKeys(ROOT_DIRECTORY),
+    ),
+    locker: createFakeLocker(firestore),
     sms: {
       send: (mobile, text, idempotencyKey = randomUUID()) =>
         deliverMessage(

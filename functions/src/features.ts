@@ -1,7 +1,9 @@
 import type { Feature, ScheduledTask } from './core/feature';
+import { documentsFeature } from './documents';
+import { filesFeature } from './files';
 import { runDueJobs } from './jobs/runJob';
 
-const FEATURES: Feature[] = [];
+const FEATURES: Feature[] = [documentsFeature, filesFeature];
 
 export const CALLABLES = FEATURES.flatMap(feature => feature.callables ?? []);
 /** Matched in the order of `FEATURES`. */

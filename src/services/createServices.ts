@@ -2,6 +2,7 @@ import type { AppDependencies } from '../app/dependencies';
 import { createAuthService } from './authService';
 import { createCallableService } from './callableService';
 import { createDatabaseService } from './databaseService';
+import { createFileService } from './fileService';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -11,5 +12,10 @@ export function createServices(dependencies: AppDependencies) {
     auth,
     callables: createCallableService(dependencies.functions),
     database: createDatabaseService(dependencies.firestore),
+    files: createFileService(
+      dependencies.webUrl,
+      dependencies.device.files,
+      auth.getIdToken,
+    ),
   };
 }

@@ -1,3 +1,5 @@
+import type { DocumentEngine } from '../documents/documentEngine';
+import type { DocumentLocker } from './locker';
 import type { SmsGateway } from './sms';
 import type { WebServiceClient } from './webService';
 
@@ -11,6 +13,8 @@ export interface Providers {
   clock: ServerClock;
   /** Keys the hashes of OTPs and identity numbers, and derived ids. It must never change. */
   hashKey: string;
+  documentEngine: DocumentEngine;
+  locker: DocumentLocker;
   sms: SmsGateway;
   webService: WebServiceClient;
 }

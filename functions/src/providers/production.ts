@@ -1,13 +1,19 @@
+import path from 'node:path';
 import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import { z } from 'zod';
 import type { Providers } from '.';
+import { createDocumentEngine } from '../documents/documentEngine';
+import { signingKeysSchema } from '../documents/signingKeys';
 import { connectorSettingsSchema } from './connector';
+import { createDocumentLocker } from './locker';
 import { createSmsGateway } from './sms';
 import { createWebServiceClient } from './webService';
 
 /** The JSON in the `ARZI_SETTINGS` secret. */
 export const settingsSchema = z.object({
   hashKey: z.string().min(32),
+  /** Without them decisions commit, and their documents wait. */
+  signingKeys: signingKeysSchema.optional(),
   /** By provider name. A provider that is absent reports "unavailable". */
   connectors: z.record(z.string(), connectorSettingsSchema).default({}),
 });
@@ -19,6 +25,11 @@ export function createProductionProviders(
   return {
     clock: { readTime: async () => new Date() },
     hashKey: settings.hashKey,
+    documentEngine: createDocumentEngine(
+      path.join(__dirname, 'assets'),
+      async () => settings.signingKeys,
+    ),
+    locker: createDocumentLocker(connectors.locker),
     sms: createSmsGateway(connectors.sms),
     // Tenants choose endpoint URLs, so private and link-local addresses are refused.
     webService: createWebServiceClient(new RequestFilteringHttpsAgent()),
