@@ -2,8 +2,10 @@ import type { Feature, ScheduledTask } from './core/feature';
 import { documentsFeature } from './documents';
 import { filesFeature } from './files';
 import { runDueJobs } from './jobs/runJob';
+import { publishingFeature } from './publishing';
 
 const FEATURES: Feature[] = [documentsFeature, filesFeature];
+const FEATURES: Feature[] = [publishingFeature];
 
 export const CALLABLES = FEATURES.flatMap(feature => feature.callables ?? []);
 /** Matched in the order of `FEATURES`. */
