@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@libpdf',
   'p-map',
   'p-retry',
+  'dot-prop',
   'request-filtering-agent',
   'is-network-error',
   'jose',

@@ -1,11 +1,18 @@
+import { applicationsFeature } from './applications';
 import type { Feature, ScheduledTask } from './core/feature';
 import { documentsFeature } from './documents';
 import { filesFeature } from './files';
 import { runDueJobs } from './jobs/runJob';
 import { publishingFeature } from './publishing';
+import { staffFeature } from './staff';
 
-const FEATURES: Feature[] = [documentsFeature, filesFeature];
-const FEATURES: Feature[] = [publishingFeature];
+const FEATURES: Feature[] = [
+  applicationsFeature,
+  staffFeature,
+  publishingFeature,
+  documentsFeature,
+  filesFeature,
+];
 
 export const CALLABLES = FEATURES.flatMap(feature => feature.callables ?? []);
 /** Matched in the order of `FEATURES`. */

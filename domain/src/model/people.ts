@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { defineContract } from '../common/contract';
 import { languageSchema } from '../common/language';
 import {
   calendarDateSchema,
@@ -83,3 +84,14 @@ export const staffClaimsSchema = staffSchema.pick({
   departmentIds: true,
 });
 export type StaffClaims = z.infer<typeof staffClaimsSchema>;
+
+/** Replaces an account's grants in the caller's tenant. No grants removes it from the staff. */
+export const setStaffRolesContract = defineContract({
+  name: 'setStaffRoles',
+  request: z.object({
+    /** The account's verified e-mail address or mobile number. */
+    contact: z.string().trim().min(1).max(254),
+    grants: staffSchema.shape.grants,
+  }),
+  response: z.object({ uid: idSchema }),
+});

@@ -1,0 +1,11 @@
+import type { JobRequest } from '../jobs/jobType';
+import { planTotalsJobs } from '../totals/totalsJob';
+import type { ApplicationChange } from './applicationChange';
+import { planWorkflowJobs } from './workflowJobs';
+
+const PLANNERS = [planWorkflowJobs, planTotalsJobs];
+
+/** The jobs that commit together with a change of an application. */
+export function planFollowUpJobs(change: ApplicationChange): JobRequest[] {
+  return PLANNERS.flatMap(planJobs => planJobs(change));
+}

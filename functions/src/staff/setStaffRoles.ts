@@ -1,0 +1,128 @@
+import {
+  ArziError,
+  SYSTEM_ROLES,
+  departmentSchema,
+  officeSchema,
+  parseMobileNumber,
+  setStaffRolesContract,
+  staffSchema,
+  userSchema,
+  type Grant,
+} from '@arzi/domain';
+import { z } from 'zod';
+import { defineCallable } from '../core/callable';
+import type { Server } from '../core/context';
+import { readRecord } from '../core/records';
+import { requireGrant } from '../core/staff';
+import { storeGrants } from './storeGrants';
+
+/** Firebase Authentication allows 1,000 bytes of custom claims. */
+const MAX_CLAIM_NAMES_LENGTH = 900;
+const TENANT_WIDE_ROLES: string[] = [
+  SYSTEM_ROLES.operator,
+  SYSTEM_ROLES.tenantAdmin,
+];
+
+export async function findVerifiedAccount(
+  { auth }: Server,
+  typedContact: string,
+): Promise<{ uid: string; contact: string }> {
+  const phoneNumber = parseMobileNumber(typedContact);
+  const email = typedContact.toLowerCase();
+  if (phoneNumber === null && !z.email().safeParse(email).success) {
+    throw new ArziError(
+      'invalid-request',
+      'contact is neither an e-mail address nor a mobile number',
+    );
+  }
+  const [account] = (
+    await auth.getUsers([phoneNumber === null ? { email } : { phoneNumber }])
+  ).users;
+  if (account === undefined) {
+    throw new ArziError('not-found', 'No account has this contact');
+  }
+  if (phoneNumber === null && !account.emailVerified) {
+    throw new ArziError(
+      'contact-unverified',
+      `Account ${account.uid} has not verified its e-mail address`,
+    );
+  }
+  return { uid: account.uid, contact: phoneNumber ?? email };
+}
+
+async function requireValidGrant(
+  server: Server,
+  tenantId: string,
+  { role, departmentId, officeId }: Grant,
+): Promise<void> {
+  const isOwn = async (
+    path: string,
+    schema: typeof officeSchema | typeof departmentSchema,
+  ) => (await readRecord(server, path, schema))?.tenantId === tenantId;
+  const hasValidDepartment =
+    departmentId === null
+      ? TENANT_WIDE_ROLES.includes(role)
+      : await isOwn(`departments/${departmentId}`, departmentSchema);
+  if (
+    !hasValidDepartment ||
+    (officeId !== null && !(await isOwn(`offices/${officeId}`, officeSchema)))
+  ) {
+    throw new ArziError(
+      'invalid-request',
+      `Role ${role} cannot be granted in departmentId ${departmentId}, officeId ${officeId} of tenant ${tenantId}`,
+    );
+  }
+}
+
+/** Only a tenant's administrator, its highest role, grants roles. */
+export const setStaffRoles = defineCallable(
+  setStaffRolesContract,
+  async (context, request) => {
+    const { tenantId } = (
+      await requireGrant(context, { role: SYSTEM_ROLES.tenantAdmin })
+    ).staff;
+    const { grants } = request;
+    const claimNamesLength = JSON.stringify([
+      ...new Set(grants.flatMap(grant => [grant.role, grant.departmentId])),
+    ]).length;
+    if (claimNamesLength > MAX_CLAIM_NAMES_LENGTH) {
+      throw new ArziError(
+        'limit-exceeded',
+        `Role and department names take ${claimNamesLength} bytes, above the limit of ${MAX_CLAIM_NAMES_LENGTH}`,
+      );
+    }
+    await Promise.all(
+      grants.map(grant => requireValidGrant(context, tenantId, grant)),
+    );
+
+    const { uid, contact } = await findVerifiedAccount(
+      context,
+      request.contact,
+    );
+    const [existingStaff, user] = await Promise.all([
+      readRecord(context, `staff/${uid}`, staffSchema),
+      readRecord(context, `users/${uid}`, userSchema),
+    ]);
+    if (existingStaff !== null && existingStaff.tenantId !== tenantId) {
+      throw new ArziError(
+        'permission-denied',
+        `Account ${uid} is on the staff of another tenant`,
+      );
+    }
+    if (
+      uid === context.caller.uid &&
+      !grants.some(grant => grant.role === SYSTEM_ROLES.tenantAdmin)
+    ) {
+      throw new ArziError(
+        'action-not-allowed',
+        'An administrator cannot remove their own tenantAdmin role',
+      );
+    }
+    await storeGrants(
+      context,
+      { uid, tenantId, name: user?.name || contact, contact },
+      grants,
+    );
+    return { uid };
+  },
+);
