@@ -1,7 +1,5 @@
 import type { FileRef } from '@arzi/domain';
 
-import type { FileRef } from '@arzi/domain';
-
 export type DocumentParams = {
   Document: { documentId: string };
   FileViewer: { file: FileRef; title?: string };
