@@ -1,5 +1,9 @@
-import { idSchema, instantSchema, type Application } from '@arzi/domain';
+import { idSchema, instantSchema } from '@arzi/domain';
 import { z } from 'zod';
+import {
+  getChangeKey,
+  type ApplicationChange,
+} from '../applications/applicationChange';
 import {
   createJobRequest,
   defineJobType,
@@ -27,17 +31,14 @@ export const pushToLockerJob = defineJobType(
   documentPayloadSchema,
 );
 
-/** The document work that a change from `before` (null on submit) to `after` causes. */
-export function planDocumentJobs(
-  before: Application | null,
-  after: Application,
-): JobRequest[] {
+export function planDocumentJobs(change: ApplicationChange): JobRequest[] {
+  const { before, application: after } = change;
   const { id: applicationId, tenantId, decision } = after;
   const jobs: JobRequest[] = [];
   const planIssue = (purpose: IssueRequest['purpose'], changedAt: string) =>
     jobs.push(
       createJobRequest(issueDocumentJob, {
-        key: `${applicationId}_${purpose}_${after.revision}`,
+        key: `${getChangeKey(change)}_${purpose}`,
         tenantId,
         payload: { applicationId, purpose, changedAt },
       }),

@@ -1,4 +1,5 @@
 import type { Feature } from '../core/feature';
+import { issueDocumentHandler, supersedeOrderHandler } from './issueDocument';
 import { publishQrKeyToAllTenants } from './publishQrKey';
 import { pushToLockerHandler } from './pushToLocker';
 import { redeemTicket, revokeDocument } from './staffActions';
@@ -11,7 +12,11 @@ import { verifyDocument } from './verifyDocument';
 export const documentsFeature: Feature = {
   callables: [verifyDocument, revokeDocument, redeemTicket],
   routes: [qrVerificationRoute, documentVerificationRoute],
-  jobHandlers: [pushToLockerHandler],
+  jobHandlers: [
+    issueDocumentHandler,
+    supersedeOrderHandler,
+    pushToLockerHandler,
+  ],
   scheduledTasks: [
     {
       name: 'publishQrKeys',

@@ -1,0 +1,107 @@
+import {
+  addCalendarDays,
+  calendarDateSchema,
+  formatFieldValue,
+  isEntitlement,
+  listAllFields,
+  localizeText,
+  type Application,
+  type Department,
+  type DocumentKind,
+  type FormValues,
+  type Language,
+  type LocalizedText,
+  type Office,
+  type Tenant,
+  type VersionContent,
+} from '@arzi/domain';
+import { createLocalizedText, DOCUMENT_TEXTS } from './texts';
+
+/** Everything that one document is made from. */
+export interface DocumentSource {
+  kind: DocumentKind;
+  issuedOn: string;
+  tenant: Tenant;
+  department: Department;
+  office: Office | null;
+  content: VersionContent;
+  application: Pick<
+    Application,
+    | 'number'
+    | 'kind'
+    | 'serviceName'
+    | 'language'
+    | 'applicantName'
+    | 'beneficiary'
+    | 'annexures'
+    | 'feePaise'
+    | 'feeLines'
+    | 'paymentStatus'
+    | 'paymentId'
+    | 'decision'
+    | 'appealOf'
+    | 'submittedOn'
+    | 'dueDate'
+  >;
+  /** The applicant's values and the officials'. */
+  values: FormValues;
+  claimCode: string | null;
+  /** The official who e-signed the approval. */
+  eSignerName: string | null;
+}
+
+export function getTitle(source: DocumentSource): LocalizedText {
+  const { kind, content, application } = source;
+  if (isEntitlement(kind)) {
+    return content.output?.title ?? application.serviceName;
+  }
+  const isAppealOrder = kind === 'order' && application.kind === 'appeal';
+  return createLocalizedText(
+    language =>
+      DOCUMENT_TEXTS[language][isAppealOrder ? 'appealOrder' : kind].title,
+  );
+}
+
+/** `validityDays` counts the day of issue. */
+export function getValidUntil(source: DocumentSource): string | null {
+  const { validUntilKey, validityDays } = source.content.output ?? {};
+  if (!isEntitlement(source.kind)) {
+    return null;
+  }
+  const fieldDate = calendarDateSchema.safeParse(
+    validUntilKey && source.values[validUntilKey],
+  );
+  if (fieldDate.success) {
+    return fieldDate.data;
+  }
+  return validityDays
+    ? addCalendarDays(source.issuedOn, validityDays - 1)
+    : null;
+}
+
+/** The deciding role, if any, followed by the office or department. */
+export function listSignerNames(
+  { kind, tenant, department, office, application }: DocumentSource,
+  language: Language,
+): string[] {
+  const isDecision = kind === 'order' || isEntitlement(kind);
+  const role = isDecision ? application.decision?.actorRole : null;
+  const unitName = localizeText((office ?? department).name, language);
+  return role
+    ? [localizeText(tenant.roleNames[role], language) || role, unitName]
+    : [unitName];
+}
+
+/** The fields named by `keys` that have a value, in the order of `keys`. */
+export function listFilledFields(source: DocumentSource, keys: string[] = []) {
+  const fields = listAllFields(source.content);
+  return keys
+    .flatMap(key => fields.find(field => field.key === key) ?? [])
+    .map(field => ({
+      label: field.label,
+      value: createLocalizedText(language =>
+        formatFieldValue(field, source.values[field.key], language),
+      ),
+    }))
+    .filter(field => field.value.en !== '');
+}
