@@ -19,3 +19,4 @@ export * from './model/totals';
 export * from './definitions';
 export * from './workflow';
 export * from './documents';
+export * from './accounts';
