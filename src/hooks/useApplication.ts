@@ -42,11 +42,13 @@ export function useApplicationVersion(
     application?.serviceId,
     application?.version,
   );
-  const kind = application?.kind;
+  const { kind, departmentId } = application ?? {};
   const data = useMemo(
     () =>
-      resource.data && kind && resolveServiceVersion(resource.data, { kind }),
-    [resource.data, kind],
+      resource.data && kind && departmentId
+        ? resolveServiceVersion(resource.data, { kind, departmentId })
+        : resource.data,
+    [resource.data, kind, departmentId],
   );
   return { ...resource, data };
 }

@@ -1,4 +1,9 @@
-import { ArziError, staffClaimsSchema, type StaffClaims } from '@arzi/domain';
+import {
+  ArziError,
+  getErrorCode,
+  staffClaimsSchema,
+  type StaffClaims,
+} from '@arzi/domain';
 import {
   createUserWithEmailAndPassword,
   onIdTokenChanged,
@@ -73,8 +78,13 @@ export function createAuthService(auth: Auth) {
       mapErrors(() => createUserWithEmailAndPassword(auth, email, password)),
     sendVerificationEmail: () =>
       mapErrors(async () => sendEmailVerification(await getCurrentUser())),
+    /** Succeeds for an unknown address too, so that it reveals no account. */
     sendPasswordReset: (email: string) =>
-      mapErrors(() => sendPasswordResetEmail(auth, email)),
+      mapErrors(() => sendPasswordResetEmail(auth, email)).catch(error => {
+        if (getErrorCode(error) !== 'credentials-incorrect') {
+          throw error;
+        }
+      }),
     setEmailLanguage(language: string) {
       auth.languageCode = language;
     },

@@ -4,7 +4,7 @@ import { createServices } from '../services/createServices';
 import { createCache } from './cache';
 import { createConnectivityStore } from './connectivityStore';
 import { createPreferencesStore } from './preferencesStore';
-import { createScopedStorage } from './scopedStorage';
+import { createScopedStorage, PUBLIC_SCOPE } from './scopedStorage';
 import { createSessionStore } from './sessionStore';
 
 export type AppCore = ReturnType<typeof createAppCore>;
@@ -13,7 +13,7 @@ export type AppCore = ReturnType<typeof createAppCore>;
 export function createAppCore(dependencies: AppDependencies) {
   const { device, clock, crashReporter } = dependencies;
   const services = createServices(dependencies);
-  const publicStorage = createScopedStorage(device.storage, 'public');
+  const publicStorage = createScopedStorage(device.storage, PUBLIC_SCOPE);
   const connectivity = createConnectivityStore();
   const preferences = createPreferencesStore(publicStorage);
   const session = createSessionStore(

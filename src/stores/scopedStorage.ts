@@ -1,6 +1,9 @@
 import type { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
 
+/** The scope of what every account on the phone shares. */
+export const PUBLIC_SCOPE = 'public';
+
 export type ScopedStorage = ReturnType<typeof createScopedStorage>;
 
 function parseJson(text: string): unknown {
@@ -15,6 +18,7 @@ function parseJson(text: string): unknown {
 export function createScopedStorage(storage: KeyValueStorage, scope: string) {
   const prefix = `arzi/${scope}/`;
   let lastOperation: Promise<unknown> = Promise.resolve();
+  let isDestroyed = false;
 
   function runInOrder<T>(operation: () => Promise<T>): Promise<T> {
     const result = lastOperation.then(operation, operation);
@@ -35,15 +39,21 @@ export function createScopedStorage(storage: KeyValueStorage, scope: string) {
     },
     write(key: string, value: unknown): Promise<void> {
       const text = JSON.stringify(value);
-      return runInOrder(() => storage.setItem(prefix + key, text));
+      return runInOrder(async () => {
+        if (!isDestroyed) {
+          await storage.setItem(prefix + key, text);
+        }
+      });
     },
     remove: (key: string) => runInOrder(() => storage.removeItem(prefix + key)),
     async listKeys(keyPrefix = ''): Promise<string[]> {
       const keys = await runInOrder(() => getStorageKeys(keyPrefix));
       return keys.map(key => key.slice(prefix.length));
     },
-    clear: () =>
+    /** Removes every value, and ignores later writes. */
+    destroy: () =>
       runInOrder(async () => {
+        isDestroyed = true;
         const keys = await getStorageKeys('');
         await Promise.all(keys.map(key => storage.removeItem(key)));
       }),

@@ -1,6 +1,14 @@
-import http from 'node:http';
-import XMLHttpRequest from 'xhr2';
+import { configure } from '@testing-library/react-native';
+import { installNetwork } from './network';
 
-// Firestore needs XMLHttpRequest. Keep-alive sockets cause ECONNRESET.
-XMLHttpRequest.nodejsSet({ httpAgent: new http.Agent({ keepAlive: false }) });
-global.XMLHttpRequest = XMLHttpRequest;
+installNetwork();
+// A function's first call starts an emulator process.
+configure({ asyncUtilTimeout: 40_000 });
+
+// Firestore listeners update the screens at any time, so no `act` can enclose them.
+const logError = console.error;
+console.error = (message, ...values) => {
+  if (!String(message).includes('not wrapped in act')) {
+    logError(message, ...values);
+  }
+};

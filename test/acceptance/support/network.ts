@@ -1,0 +1,45 @@
+import http from 'node:http';
+import net from 'node:net';
+import XMLHttpRequest from 'xhr2';
+
+const realFetch = global.fetch;
+const droppedCallableNames = new Set();
+let isConnected = true;
+
+export function setConnected(nextIsConnected) {
+  isConnected = nextIsConnected;
+}
+
+/** The server handles the next call of `callableName`, but the app never gets the response. */
+export function dropNextResponse(callableName) {
+  droppedCallableNames.add(callableName);
+}
+
+export function resetNetwork() {
+  isConnected = true;
+  droppedCallableNames.clear();
+}
+
+async function fetchIfConnected(url, options) {
+  if (!isConnected) {
+    throw new TypeError('Network request failed');
+  }
+  const response = await realFetch(url, options);
+  if (droppedCallableNames.delete(String(url).split('/').at(-1))) {
+    throw new TypeError('Network request failed');
+  }
+  return response;
+}
+
+/** Routes the app's `fetch` and `XMLHttpRequest` through the switch that `setConnected` sets. */
+export function installNetwork() {
+  // Keep-alive sockets cause ECONNRESET with the Firestore emulator.
+  const httpAgent = new http.Agent({ keepAlive: false });
+  httpAgent.createConnection = (options, onError) =>
+    isConnected
+      ? net.createConnection(options)
+      : onError(new Error('Network request failed'));
+  XMLHttpRequest.nodejsSet({ httpAgent });
+  global.XMLHttpRequest = XMLHttpRequest;
+  global.fetch = fetchIfConnected;
+}
