@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { QuerySpec } from '../common/query';
 import type { Person, User } from '../model/people';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -20,4 +21,8 @@ export function createProfileChanges(current: User | null, person: Person) {
     current.dob === person.dob &&
     current.gender === person.gender;
   return isUnchanged ? person : { ...person, identityVerified: false };
+}
+
+export function createOwnedFilesQuery(uid: string): QuerySpec {
+  return { collection: 'files', filters: [['ownerUid', '==', uid]] };
 }
