@@ -1,0 +1,3 @@
+export * from './attempts';
+export * from './contracts';
+export * from './verifiedIdentity';
