@@ -1,3 +1,4 @@
+import { accountsFeature } from './accounts';
 import { applicationsFeature } from './applications';
 import type { Feature, ScheduledTask } from './core/feature';
 import { documentsFeature } from './documents';
@@ -7,6 +8,7 @@ import { publishingFeature } from './publishing';
 import { staffFeature } from './staff';
 
 const FEATURES: Feature[] = [
+  accountsFeature,
   applicationsFeature,
   staffFeature,
   publishingFeature,
