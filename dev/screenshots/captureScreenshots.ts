@@ -3,6 +3,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
+import { remoteCommands } from '../commands/remoteCommands';
 import { runWithEmulators } from '../emulators/startEmulators';
 import { startPreview } from '../preview/startPreview';
 import {
@@ -18,6 +19,7 @@ import { writeContactSheets } from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'sheets');
+const SEED_APPLICATION_COUNT = 60;
 
 function parseCommandLine() {
   const { values, positionals } = parseArgs({
@@ -78,9 +80,11 @@ async function captureScreenshots() {
   const preview = await startPreview();
   try {
     const browser = await launchChromium();
-    await runWithEmulators(() =>
-      runScenarios(browser, scenarios, language, displays),
-    ).finally(() => browser.close());
+    await runWithEmulators(async () => {
+      await remoteCommands.resetData();
+      await remoteCommands.seedApplications(SEED_APPLICATION_COUNT);
+      await runScenarios(browser, scenarios, language, displays);
+    }).finally(() => browser.close());
   } finally {
     await preview.stop();
   }
