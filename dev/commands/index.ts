@@ -1,8 +1,10 @@
 import type { Server } from '../../functions/src/core/context';
+import * as identityCommands from './identityCommands';
 import * as serverCommands from './serverCommands';
 
 /** What tests, screenshots and `npm run dev` can ask of a server. Each takes the server first. */
 const COMMANDS = {
+  ...identityCommands,
   ...serverCommands,
 };
 

@@ -4,6 +4,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createDocumentEngine } from '../../functions/src/documents/documentEngine';
 import type { Providers } from '../../functions/src/providers';
 import { loadDevelopmentKeys } from '../keys/loadDevelopmentKeys';
+import { createFakeESign } from './fakeESign';
+import { createFakeIdentity } from './fakeIdentity';
 import { createFakeLocker } from './fakeLocker';
 import { createDevClock, deliverMessage } from './fakeState';
 import { createFakeWebService } from './fakeWebService';
@@ -19,6 +21,8 @@ export function createDevProviders(firestore: Firestore): Providers {
       path.join(ROOT_DIRECTORY, 'functions/assets'),
       () => loadDevelopmentKeys(ROOT_DIRECTORY),
     ),
+    eSign: createFakeESign(firestore),
+    identity: createFakeIdentity(firestore),
     locker: createFakeLocker(firestore),
     sms: {
       send: (mobile, text, idempotencyKey = randomUUID()) =>

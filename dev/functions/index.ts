@@ -5,12 +5,16 @@ import { createLazyServer } from '../../functions/src/core/createServer';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { serveCommand } from '../commands/serveCommand';
 import { createDevProviders } from './createDevProviders';
+import { serveESignSandbox } from './serveESignSandbox';
 
 const getServer = createLazyServer(initializeApp, createDevProviders);
 const options = { region: FUNCTIONS_REGION, timeoutSeconds: 540 };
 
 module.exports = {
   ...createFunctions(getServer),
+  eSignSandbox: onRequest(options, (request, response) =>
+    serveESignSandbox(getServer().firestore, request, response),
+  ),
   runDevCommand: onRequest(options, (request, response) =>
     serveCommand(getServer(), request, response),
   ),

@@ -18,5 +18,6 @@ export * from './model/proofs';
 export * from './model/totals';
 export * from './definitions';
 export * from './workflow';
+export * from './identity';
 export * from './documents';
 export * from './accounts';

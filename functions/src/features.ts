@@ -2,7 +2,9 @@ import { accountsFeature } from './accounts';
 import { applicationsFeature } from './applications';
 import type { Feature, ScheduledTask } from './core/feature';
 import { documentsFeature } from './documents';
+import { eSignFeature } from './esign';
 import { filesFeature } from './files';
+import { identityFeature } from './identity';
 import { runDueJobs } from './jobs/runJob';
 import { publishingFeature } from './publishing';
 import { staffFeature } from './staff';
@@ -11,6 +13,8 @@ const FEATURES: Feature[] = [
   accountsFeature,
   applicationsFeature,
   staffFeature,
+  identityFeature,
+  eSignFeature,
   publishingFeature,
   documentsFeature,
   filesFeature,

@@ -31,6 +31,7 @@ export const ERROR_CODES = [
   'file-type-unsupported',
   'quota-exceeded',
   'identity-required',
+  'identity-blocked',
   'identity-number-invalid',
   'signature-required',
   'revision-conflict',

@@ -29,6 +29,7 @@ import type { CallerContext } from '../core/context';
 import { deriveId } from '../core/keyedHash';
 import { readRecord, requireRecord } from '../core/records';
 import { requireGrant } from '../core/staff';
+import { requireIdentityNotBlocked } from '../identity/attemptStore';
 import { deriveClaimCode } from './claimCode';
 import { createApplication } from './createApplication';
 import {
@@ -185,6 +186,12 @@ async function submitNewApplication(
   const isWalkIn = applicant.uid === null;
   // An operator must not reach an earlier walk-in's file by attaching it again.
   await requireOwnFiles(context, annexures, { allowsReuse: !isWalkIn });
+  if (serviceVersion.needsIdentity) {
+    await requireIdentityNotBlocked(
+      context,
+      isWalkIn ? getIdentitySubject(serviceVersion, data, applicant) : null,
+    );
+  }
   const identity = serviceVersion.needsIdentity
     ? await requireIdentityMatch(
         context,

@@ -1,4 +1,6 @@
 import type { DocumentEngine } from '../documents/documentEngine';
+import type { ESignProvider } from './eSign';
+import type { IdentityProvider } from './identity';
 import type { DocumentLocker } from './locker';
 import type { SmsGateway } from './sms';
 import type { WebServiceClient } from './webService';
@@ -14,6 +16,8 @@ export interface Providers {
   /** Keys the hashes of OTPs and identity numbers, and derived ids. It must never change. */
   hashKey: string;
   documentEngine: DocumentEngine;
+  eSign: ESignProvider;
+  identity: IdentityProvider;
   locker: DocumentLocker;
   sms: SmsGateway;
   webService: WebServiceClient;

@@ -5,6 +5,8 @@ import type { Providers } from '.';
 import { createDocumentEngine } from '../documents/documentEngine';
 import { signingKeysSchema } from '../documents/signingKeys';
 import { connectorSettingsSchema } from './connector';
+import { createESignProvider } from './eSign';
+import { createIdentityProvider } from './identity';
 import { createDocumentLocker } from './locker';
 import { createSmsGateway } from './sms';
 import { createWebServiceClient } from './webService';
@@ -29,6 +31,8 @@ export function createProductionProviders(
       path.join(__dirname, 'assets'),
       async () => settings.signingKeys,
     ),
+    eSign: createESignProvider(connectors.eSign),
+    identity: createIdentityProvider(connectors.identity),
     locker: createDocumentLocker(connectors.locker),
     sms: createSmsGateway(connectors.sms),
     // Tenants choose endpoint URLs, so private and link-local addresses are refused.
