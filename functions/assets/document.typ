@@ -73,11 +73,13 @@
   },
 )
 
-// Lets a run with no spaces break between grapheme clusters, so it stays inside its cell.
-#let wrapped(value) = {
-  show regex("\S{32,}"): run => run.text.clusters().map(box).join()
+// A word that is wider than its container breaks between grapheme clusters.
+#let wrapped(value) = layout(container => {
+  show regex("\S{12,}"): word => context {
+    if measure(word).width > container.width { word.text.clusters().map(box).join() } else { word }
+  }
   value
-}
+})
 #let caption(value) = text(8.5pt, fill: muted, value)
 #let fact(row) = caption(row.label) + linebreak() + text(weight: 600, row.value)
 #let issuer = (data.department, data.office).filter(name => name != none).join("  ·  ")
@@ -110,7 +112,8 @@
 ))
 
 #for paragraph in data.paragraphs {
-  block(below: 4mm, text(11.5pt, par(leading: 0.8em, wrapped(paragraph))))
+  set par(leading: 0.75em)
+  block(below: 5.5mm, text(11.5pt, wrapped(paragraph)))
 }
 
 #if data.callout != none {

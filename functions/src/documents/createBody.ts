@@ -91,10 +91,14 @@ const createReceiptBody: CreateBody = (source, texts) => {
     },
     rows: [
       ...listApplicationRows(source, texts),
-      ...feeLines.map(({ label, amountPaise }) => ({
-        label: label ? localizeText(label, language) : texts.receipt.serviceFee,
-        value: formatPaise(amountPaise),
-      })),
+      ...feeLines
+        .filter(line => line.amountPaise !== 0)
+        .map(({ label, amountPaise }) => ({
+          label:
+            localizeText(label ?? undefined, language) ||
+            texts.receipt.serviceFee,
+          value: formatPaise(amountPaise),
+        })),
     ],
   };
 };

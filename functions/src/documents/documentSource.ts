@@ -79,17 +79,21 @@ export function getValidUntil(source: DocumentSource): string | null {
     : null;
 }
 
-/** The deciding role, if any, followed by the office or department. */
+/** The deciding role and its office, or without one the department and its office. */
 export function listSignerNames(
   { kind, tenant, department, office, application }: DocumentSource,
   language: Language,
 ): string[] {
   const isDecision = kind === 'order' || isEntitlement(kind);
   const role = isDecision ? application.decision?.actorRole : null;
-  const unitName = localizeText((office ?? department).name, language);
-  return role
-    ? [localizeText(tenant.roleNames[role], language) || role, unitName]
-    : [unitName];
+  const roleName =
+    role && (localizeText(tenant.roleNames[role], language) || role);
+  const departmentName = localizeText(department.name, language);
+  const officeName = office && localizeText(office.name, language);
+  const names = roleName
+    ? [roleName, officeName ?? departmentName]
+    : [departmentName, officeName];
+  return names.flatMap(name => name ?? []);
 }
 
 /** The fields named by `keys` that have a value, in the order of `keys`. */

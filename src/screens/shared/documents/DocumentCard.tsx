@@ -1,8 +1,4 @@
-import {
-  formatCalendarDate,
-  isEntitlement,
-  type IssuedDocument,
-} from '@arzi/domain';
+import { isEntitlement, type IssuedDocument } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InverseSurface, Logo, QrCode, Row, Text } from '../../../components';
@@ -17,8 +13,7 @@ export function DocumentCard({ document }: { document: IssuedDocument }) {
   const { t } = useTranslation('documents');
   const format = useFormat();
   const styles = useStyles();
-  const formatDate = (date: string) =>
-    formatCalendarDate(date, format.language, 'short');
+  const formatDate = (date: string) => format.calendarDate(date, 'short');
 
   return (
     <InverseSurface style={styles.card}>
