@@ -58,8 +58,6 @@ const reactNativeProject = {
 
 module.exports = {
   testTimeout: 90_000,
-  // Firestore leaves a 45 s timer behind after terminate().
-  forceExit: true,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -47,7 +47,11 @@ async function hasTests(stage) {
 
 async function runStages(stages) {
   for (const stage of stages) {
-    const [exitCode] = await once(spawnJest(stage, [], 'inherit'), 'exit');
+    // Firestore leaves a 45 s timer behind after terminate().
+    const [exitCode] = await once(
+      spawnJest(stage, ['--forceExit'], 'inherit'),
+      'exit',
+    );
     if (exitCode !== 0) {
       process.exitCode = 1;
     }

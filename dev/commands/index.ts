@@ -1,10 +1,14 @@
 import type { Server } from '../../functions/src/core/context';
 import * as identityCommands from './identityCommands';
+import * as applicationCommands from './applicationCommands';
+import * as seedCommands from './seedCommands';
 import * as serverCommands from './serverCommands';
 
 /** What tests, screenshots and `npm run dev` can ask of a server. Each takes the server first. */
 const COMMANDS = {
   ...identityCommands,
+  ...applicationCommands,
+  ...seedCommands,
   ...serverCommands,
 };
 

@@ -15,7 +15,7 @@ async function runRemoteCommand(
   name: string,
   parameters: unknown[],
 ): Promise<unknown> {
-  const { result, error } = (await new Promise((resolve, reject) => {
+  const { result, error } = (await new Promise<unknown>((resolve, reject) => {
     const options = {
       method: 'POST',
       agent: false,
