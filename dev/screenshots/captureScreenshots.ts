@@ -3,7 +3,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
-import { remoteCommands } from '../commands/remoteCommands';
+import { seedEmulators } from '../seed/seedEmulators';
 import { runWithEmulators } from '../emulators/startEmulators';
 import { startPreview } from '../preview/startPreview';
 import {
@@ -81,8 +81,7 @@ async function captureScreenshots() {
   try {
     const browser = await launchChromium();
     await runWithEmulators(async () => {
-      await remoteCommands.resetData();
-      await remoteCommands.seedApplications(SEED_APPLICATION_COUNT);
+      await seedEmulators(SEED_APPLICATION_COUNT);
       await runScenarios(browser, scenarios, language, displays);
     }).finally(() => browser.close());
   } finally {
