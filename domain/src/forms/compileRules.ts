@@ -51,11 +51,12 @@ export const compileRules = memoizeByObject(
       if (condition.problem) {
         problems.push({ ...condition.problem, path: ['rules', index, 'when'] });
       } else {
+        // `rule` is spread last: V8 can give each object that starts with a spread its own shape.
         rules.push({
-          ...rule,
           index,
           condition: condition.expression,
           amount: amount?.expression,
+          ...rule,
         });
       }
       if (amount?.problem) {

@@ -91,6 +91,15 @@ it('reports the message of an invalid rule', () => {
   });
 });
 
+it('follows each change of a value on one compiled form', () => {
+  const rules = [createRule('hide', 'note', 'acres > 2')];
+  const form = compileForm(createVersion({ fields, rules }));
+  const hiddenCounts = ['3', '3', '', '3', '1'].map(
+    acres => evaluateForm(form, { acres }).hiddenKeys.length,
+  );
+  expect(hiddenCounts).toEqual([1, 1, 0, 1, 0]);
+});
+
 describe('the fee', () => {
   it('converts ₹5.10 to exactly 510 paise', () => {
     expect(evaluateRules([], {}, 5.1).feePaise).toBe(510);
@@ -160,6 +169,7 @@ describe('evaluateCondition', () => {
       { family: [{}, { income: 20 }] },
       true,
     ],
+    ['timestamp(0).getHours(note) == 0', { note: 'Pune' }, false],
     ['size(family) == 0', {}, true],
   ])('evaluates %s over %j', (source, values, expected) => {
     expect(

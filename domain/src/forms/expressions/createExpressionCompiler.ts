@@ -1,11 +1,8 @@
-import {
-  EvaluationError,
-  ParseError,
-  type Environment,
-} from '@marcbachmann/cel-js';
+import { ParseError, type Environment } from '@marcbachmann/cel-js';
 import type { UnlocatedProblem } from '../../definitions/problems';
 import type { FormField } from '../../definitions/schema';
 import { BASE_ENVIRONMENT } from './baseEnvironment';
+import { createEvaluator } from './createEvaluator';
 import { inspectSyntax, type SyntaxSummary } from './inspectSyntax';
 import {
   CEL_TYPE_BY_FIELD_TYPE,
@@ -116,16 +113,7 @@ function compileExpression(
     return { problem: { code: 'type-error', message } };
   }
 
-  function evaluate(variables: Variables): unknown {
-    try {
-      return program(variables);
-    } catch (evaluationError) {
-      if (evaluationError instanceof EvaluationError) {
-        return undefined;
-      }
-      throw evaluationError;
-    }
-  }
+  const evaluate = createEvaluator(program, [...syntax.variableNames]);
   const fieldKeys = [...syntax.variableNames].filter(name => name !== 'today');
   return { expression: { fieldKeys, evaluate } };
 }
