@@ -9,9 +9,9 @@ export const IDENTITY_RECORDS = {
     identityNumber: '234123412346',
   },
   walkIn: {
-    name: 'Ramesh Jadhav',
+    name: 'Sunita Pawar',
     dob: '1975-07-02',
-    gender: 'male',
+    gender: 'female',
     identityNumber: '987654321012',
   },
 } satisfies Record<string, IdentityClaim>;

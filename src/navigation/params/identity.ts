@@ -1,5 +1,4 @@
 export type IdentityParams = {
-  /** Without `draftId`, checks the account holder. */
-  IdentityCheck: { draftId?: string } | undefined;
-  ESign: { draftId: string } | { applicationId: string };
+  /** Checks the account holder. */
+  IdentityCheck: undefined;
 };
