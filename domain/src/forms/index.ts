@@ -4,6 +4,7 @@ export * from './evaluateCondition';
 export * from './evaluateForm';
 export type { FieldError } from './fieldError';
 export * from './formatFieldValue';
+export { listRows } from './formValues';
 export { normalizeDigits } from './input/normalizeDigits';
 export * from './input/parseIdentityNumber';
 export * from './input/parseMobileNumber';

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme, useTypography } from '../../theme';
@@ -9,6 +9,8 @@ import { useInputStyles } from './useInputStyles';
 
 interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   prefix?: string;
+  /** An `IconButton` inside the frame. */
+  trailing?: ReactNode;
   isPassword?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -18,6 +20,7 @@ export function TextField({
   hint,
   error,
   prefix,
+  trailing,
   isPassword,
   onFocus,
   onBlur,
@@ -64,6 +67,9 @@ export function TextField({
             inputProps.multiline && styles.multiline,
           ]}
         />
+        {trailing ? (
+          <View style={inputStyles.trailingButton}>{trailing}</View>
+        ) : null}
         {isPassword && (
           <View style={inputStyles.trailingButton}>
             <IconButton
