@@ -31,6 +31,13 @@ async function fetchIfConnected(url, options) {
   return response;
 }
 
+class QuietRequest extends XMLHttpRequest {
+  // Firestore passes an empty string as the body of a GET, which xhr2 warns about.
+  send(body) {
+    super.send(body || undefined);
+  }
+}
+
 /** Routes the app's `fetch` and `XMLHttpRequest` through the switch that `setConnected` sets. */
 export function installNetwork() {
   // Keep-alive sockets cause ECONNRESET with the Firestore emulator.
@@ -40,6 +47,6 @@ export function installNetwork() {
       ? net.createConnection(options)
       : onError(new Error('Network request failed'));
   XMLHttpRequest.nodejsSet({ httpAgent });
-  global.XMLHttpRequest = XMLHttpRequest;
+  global.XMLHttpRequest = QuietRequest;
   global.fetch = fetchIfConnected;
 }
