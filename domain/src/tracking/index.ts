@@ -1,0 +1,3 @@
+export * from './applicantApplications';
+export * from './services';
+export * from './stages';
