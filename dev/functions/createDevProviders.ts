@@ -4,6 +4,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { createDocumentEngine } from '../../functions/src/documents/documentEngine';
 import type { Providers } from '../../functions/src/providers';
 import { loadDevelopmentKeys } from '../keys/loadDevelopmentKeys';
+import { createFakeAssessment } from './fakeAssessment';
+import { createFakeDashboard } from './fakeDashboard';
 import { createFakeESign } from './fakeESign';
 import { createFakeIdentity } from './fakeIdentity';
 import { createFakeLocker } from './fakeLocker';
@@ -17,6 +19,8 @@ export function createDevProviders(firestore: Firestore): Providers {
   return {
     clock: createDevClock(firestore),
     hashKey: 'development-hash-key',
+    assessment: createFakeAssessment(firestore),
+    dashboard: createFakeDashboard(firestore),
     documentEngine: createDocumentEngine(
       path.join(ROOT_DIRECTORY, 'functions/assets'),
       () => loadDevelopmentKeys(ROOT_DIRECTORY),

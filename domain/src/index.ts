@@ -21,3 +21,6 @@ export * from './workflow';
 export * from './identity';
 export * from './documents';
 export * from './accounts';
+export * from './tracking';
+export * from './feedback';
+export * from './dashboard';

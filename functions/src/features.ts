@@ -1,7 +1,9 @@
 import { accountsFeature } from './accounts';
 import { applicationsFeature } from './applications';
 import type { Feature, ScheduledTask } from './core/feature';
+import { dashboardFeature } from './dashboard';
 import { documentsFeature } from './documents';
+import { feedbackFeature } from './feedback';
 import { eSignFeature } from './esign';
 import { filesFeature } from './files';
 import { identityFeature } from './identity';
@@ -15,6 +17,8 @@ const FEATURES: Feature[] = [
   staffFeature,
   identityFeature,
   eSignFeature,
+  feedbackFeature,
+  dashboardFeature,
   publishingFeature,
   documentsFeature,
   filesFeature,

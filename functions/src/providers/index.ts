@@ -1,4 +1,6 @@
 import type { DocumentEngine } from '../documents/documentEngine';
+import type { AssessmentSystem } from './assessment';
+import type { TransactionDashboard } from './dashboard';
 import type { ESignProvider } from './eSign';
 import type { IdentityProvider } from './identity';
 import type { DocumentLocker } from './locker';
@@ -15,6 +17,8 @@ export interface Providers {
   clock: ServerClock;
   /** Keys the hashes of OTPs and identity numbers, and derived ids. It must never change. */
   hashKey: string;
+  assessment: AssessmentSystem;
+  dashboard: TransactionDashboard;
   documentEngine: DocumentEngine;
   eSign: ESignProvider;
   identity: IdentityProvider;

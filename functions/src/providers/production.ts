@@ -4,7 +4,9 @@ import { z } from 'zod';
 import type { Providers } from '.';
 import { createDocumentEngine } from '../documents/documentEngine';
 import { signingKeysSchema } from '../documents/signingKeys';
+import { createAssessmentSystem } from './assessment';
 import { connectorSettingsSchema } from './connector';
+import { createTransactionDashboard } from './dashboard';
 import { createESignProvider } from './eSign';
 import { createIdentityProvider } from './identity';
 import { createDocumentLocker } from './locker';
@@ -27,6 +29,8 @@ export function createProductionProviders(
   return {
     clock: { readTime: async () => new Date() },
     hashKey: settings.hashKey,
+    assessment: createAssessmentSystem(connectors.assessment),
+    dashboard: createTransactionDashboard(connectors.dashboard),
     documentEngine: createDocumentEngine(
       path.join(__dirname, 'assets'),
       async () => settings.signingKeys,
