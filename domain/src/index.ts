@@ -24,3 +24,4 @@ export * from './accounts';
 export * from './tracking';
 export * from './feedback';
 export * from './dashboard';
+export * from './administration';

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { administrationFeature } from './administration';
 import { applicationsFeature } from './applications';
 import type { Feature, ScheduledTask } from './core/feature';
 import { dashboardFeature } from './dashboard';
@@ -8,6 +9,7 @@ import { eSignFeature } from './esign';
 import { filesFeature } from './files';
 import { identityFeature } from './identity';
 import { runDueJobs } from './jobs/runJob';
+import { publicPageRoute } from './publicPages';
 import { publishingFeature } from './publishing';
 import { staffFeature } from './staff';
 
@@ -15,6 +17,7 @@ const FEATURES: Feature[] = [
   accountsFeature,
   applicationsFeature,
   staffFeature,
+  administrationFeature,
   identityFeature,
   eSignFeature,
   feedbackFeature,
@@ -25,8 +28,11 @@ const FEATURES: Feature[] = [
 ];
 
 export const CALLABLES = FEATURES.flatMap(feature => feature.callables ?? []);
-/** Matched in the order of `FEATURES`. */
-export const ROUTES = FEATURES.flatMap(feature => feature.routes ?? []);
+/** Matched in order. The public pages' path matches any short address, so it is last. */
+export const ROUTES = [
+  ...FEATURES.flatMap(feature => feature.routes ?? []),
+  publicPageRoute,
+];
 export const JOB_HANDLERS = FEATURES.flatMap(
   feature => feature.jobHandlers ?? [],
 );

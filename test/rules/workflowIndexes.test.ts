@@ -1,6 +1,7 @@
 import {
   createDueJobsQuery,
   createEscalationCandidatesQuery,
+  createFailedJobsQuery,
   createHistoryQuery,
   createTenantMembersQuery,
   createTenantsQuery,
@@ -12,6 +13,7 @@ test.each([
   ['escalation candidates', createEscalationCandidatesQuery(new Date())],
   ['history', createHistoryQuery('application1', 'actions')],
   ['tenants', createTenantsQuery()],
+  ['failed jobs', createFailedJobsQuery('mh')],
   ["a tenant's services", createTenantMembersQuery('services', 'mh')],
 ])('the query of %s has an index', (_title, spec) => {
   expectIndexed(spec);

@@ -148,3 +148,8 @@ export function createTenantMembersQuery(
 ): QuerySpec {
   return { collection, filters: [['tenantId', '==', tenantId]] };
 }
+
+/** Opens the service in the citizen app. */
+export function getServiceAppLink(serviceId: string): string {
+  return `arzi://services/${serviceId}`;
+}

@@ -23,7 +23,7 @@ const TENANT_WIDE_ROLES: string[] = [
   SYSTEM_ROLES.tenantAdmin,
 ];
 
-export async function findVerifiedAccount(
+async function findVerifiedAccount(
   { auth }: Server,
   typedContact: string,
 ): Promise<{ uid: string; contact: string }> {

@@ -17,7 +17,7 @@ export type StaffIdentity = Pick<
  * the two writes can withhold a new grant but never keep a revoked one.
  */
 export async function storeGrants(
-  { firestore, auth }: Server,
+  { firestore, auth }: Pick<Server, 'firestore' | 'auth'>,
   identity: StaffIdentity,
   grants: Grant[],
 ): Promise<void> {

@@ -52,4 +52,18 @@ header nav a[aria-current] { color: var(--accent); font-weight: 700; text-decora
 .success { color: var(--success); background: var(--success-fill); }
 .attention { color: var(--attention); background: var(--attention-fill); }
 .error { color: var(--error); background: var(--error-fill); }
+.breadcrumbs { display: flex; flex-wrap: wrap; align-items: center; gap: 0 8px; margin: -16px 0 4px; color: var(--secondary); }
+.breadcrumbs a { padding-block: 12px; }
+.group { margin-top: 28px; }
+.group h2 a { color: inherit; text-decoration-color: var(--accent); text-underline-offset: 5px; }
+.services { display: grid; gap: 12px; margin: 16px 0 0; padding: 0; list-style: none; }
+.services a { display: flex; align-items: center; justify-content: space-between; gap: 16px; margin: 0; color: inherit; text-decoration: none; }
+.services a:hover { border-color: var(--text); }
+.services strong { display: block; }
+.services svg { flex: none; color: var(--secondary); }
+.list { margin: 0; padding-left: 24px; }
+.list li { padding: 6px 0 6px 4px; }
+.button { display: block; margin-bottom: 16px; padding: 16px; border-radius: 8px; background: var(--accent); color: #0f172a; font-weight: 800; text-decoration: none; }
+.button:focus-visible { outline-color: var(--text); }
+.notice { margin: 16px 0; padding: 16px; border-radius: 12px; font-weight: 600; }
 `;
