@@ -76,27 +76,21 @@ export function createOutboxSender(
     store.setState({ isRetryScheduled: true });
   }
 
-  async function sendItems() {
-    while (isEnabled && connectivity.getState().isOnline) {
-      const item = findNextSendableItem(store.getState().items);
-      if (!item) {
-        return;
-      }
-      store.setState({ sendingItemId: item.id, isRetryScheduled: false });
-      const outcome = await attemptItem(item);
-      if (outcome.status === 'queued') {
-        return scheduleRetry();
-      }
-      failureCount = 0;
-      if (outcome.status === 'sent') {
-        const { response } = outcome;
-        await onEvent({ type: 'completed', item, response }).catch(onError);
-        await removeItem(item.id);
-      } else {
-        await recordRefusal(item, outcome.error);
-      }
-      resolveOutcome(item.id, outcome);
+  async function settleItem(item: OutboxItem, outcome: Outcome) {
+    if (outcome.status === 'refused') {
+      await recordRefusal(item, outcome.error);
+    } else if (outcome.status === 'sent') {
+      const { response } = outcome;
+      await onEvent({ type: 'completed', item, response }).catch(onError);
+      await removeItem(item.id);
     }
+    resolveOutcome(item.id, outcome);
+  }
+
+  function findItemToSend() {
+    return isEnabled && connectivity.getState().isOnline
+      ? findNextSendableItem(store.getState().items)
+      : undefined;
   }
 
   async function drainItems() {
@@ -105,7 +99,21 @@ export function createOutboxSender(
     }
     isDraining = true;
     clearTimeout(retryTimer);
-    await sendItems().catch(onError);
+    try {
+      for (let item = findItemToSend(); item; item = findItemToSend()) {
+        store.setState({ sendingItemId: item.id, isRetryScheduled: false });
+        const outcome = await attemptItem(item);
+        if (outcome.status === 'queued') {
+          scheduleRetry();
+          break;
+        }
+        failureCount = 0;
+        await settleItem(item, outcome);
+      }
+    } catch (error) {
+      onError(error);
+      scheduleRetry();
+    }
     isDraining = false;
     store.setState({ sendingItemId: null });
     for (const itemId of resolversByItemId.keys()) {

@@ -1,21 +1,13 @@
-import {
-  LANGUAGE_NAMES,
-  LANGUAGES,
-  normalizeSearchText,
-  type Tenant,
-} from '@arzi/domain';
+import { normalizeSearchText, type Tenant } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BannerScreen,
   Button,
-  Chip,
-  ChipRow,
   EmptyState,
   IconButton,
   List,
   Logo,
-  SectionTitle,
   SelectableCard,
   Stack,
   TintedIcon,
@@ -24,6 +16,7 @@ import { useCatalogue, usePreferences } from '../../../hooks';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/stack';
 import { StatusBanner } from '../../shared/status/StatusBanner';
+import { LanguageChips } from './LanguageChips';
 
 const TENANT_TINTS = ['amber', 'blue', 'green', 'purple'] as const;
 
@@ -85,18 +78,23 @@ export function InstancePickerScreen({
       count: tenant.activeServiceCount,
     });
     return (
-      <SelectableCard
-        title={name}
-        subtitle={`${otherName ?? t(`instance.${tenant.kind}`)} · ${serviceCount}`}
-        leading={
-          <TintedIcon
-            text={tenant.code}
-            tint={TENANT_TINTS[index % TENANT_TINTS.length] ?? 'amber'}
-          />
-        }
-        isSelected={tenant.id === selectedId}
-        onPress={() => selectTenant(tenant)}
-      />
+      <Stack>
+        <SelectableCard
+          title={name}
+          subtitle={`${otherName ?? t(`instance.${tenant.kind}`)} · ${serviceCount}`}
+          leading={
+            <TintedIcon
+              text={tenant.code}
+              tint={TENANT_TINTS[index % TENANT_TINTS.length] ?? 'amber'}
+            />
+          }
+          isSelected={tenant.id === selectedId}
+          onPress={() => selectTenant(tenant)}
+        />
+        {tenant.id === selectedId && (
+          <LanguageChips languages={tenant.languages} />
+        )}
+      </Stack>
     );
   }
 
@@ -121,24 +119,11 @@ export function InstancePickerScreen({
       }}
       banner={<StatusBanner />}
       footer={
-        <Stack>
-          <SectionTitle title={t('language')} />
-          <ChipRow>
-            {(selectedTenant?.languages ?? LANGUAGES).map(code => (
-              <Chip
-                key={code}
-                label={LANGUAGE_NAMES[code]}
-                isSelected={code === language}
-                onPress={() => savePreferences({ language: code })}
-              />
-            ))}
-          </ChipRow>
-          <Button
-            label={t('common:continue')}
-            isDisabled={!selectedTenant}
-            onPress={confirmSelection}
-          />
-        </Stack>
+        <Button
+          label={t('common:continue')}
+          isDisabled={!selectedTenant}
+          onPress={confirmSelection}
+        />
       }
     >
       <List
