@@ -37,5 +37,5 @@ export function useIdentityForm(
       values.identityNumber,
     ),
   );
-  return { control, submit: () => void submit() };
+  return { control, submit: () => submit() };
 }

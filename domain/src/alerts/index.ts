@@ -1,0 +1,5 @@
+export * from './alertKinds';
+export * from './delivery';
+export * from './notification';
+export * from './officials';
+export * from './subscription';

@@ -1,0 +1,5 @@
+import { AlertsScreen } from '../../shared/alerts/AlertsScreen';
+
+export function DeskAlertsScreen() {
+  return <AlertsScreen audience="workflow" />;
+}
