@@ -131,6 +131,7 @@ service cloud.firestore {
       match /subscriptions/{subscriptionId} {
         function isValidSubscription(subscription) {
           return subscription.uid == uid
+            && subscriptionId == subscription.targetType + '_' + subscription.targetId
             && subscription.channels.hasOnly(['push', 'sms', 'email'])
             && (subscription.targetType == 'service'
               || (subscription.targetType == 'application' && isApplicantSide(getApplication(subscription.targetId))));

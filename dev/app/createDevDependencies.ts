@@ -5,12 +5,14 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import type { AppDependencies } from '../../src/app/dependencies';
 import type { Device } from '../../src/device/types';
 import { createFirebaseClient } from '../../src/services/firebaseClient';
+import { createPushGateway } from '../../src/services/pushGateway';
 import {
   getFunctionUrl,
   LOOPBACK_HOST,
   PROJECT_ID,
   type Ports,
 } from '../emulators/settings';
+import { createFakePush } from '../FakePush';
 
 interface Options {
   appName: string;
@@ -42,6 +44,7 @@ export function createDevDependencies({
     webUrl: getFunctionUrl(ports, 'web'),
     device,
     clock: systemClock,
+    push: createFakePush(createPushGateway(client)),
     crashReporter: {
       record: (error, { source }) =>
         console.error(`Error in ${source}:`, error),

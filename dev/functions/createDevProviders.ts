@@ -6,9 +6,11 @@ import type { Providers } from '../../functions/src/providers';
 import { loadDevelopmentKeys } from '../keys/loadDevelopmentKeys';
 import { createFakeAssessment } from './fakeAssessment';
 import { createFakeDashboard } from './fakeDashboard';
+import { createFakeEmail } from './fakeEmail';
 import { createFakeESign } from './fakeESign';
 import { createFakeIdentity } from './fakeIdentity';
 import { createFakeLocker } from './fakeLocker';
+import { createFakePush } from './fakePush';
 import { createDevClock, deliverMessage } from './fakeState';
 import { createFakeWebService } from './fakeWebService';
 
@@ -25,9 +27,11 @@ export function createDevProviders(firestore: Firestore): Providers {
       path.join(ROOT_DIRECTORY, 'functions/assets'),
       () => loadDevelopmentKeys(ROOT_DIRECTORY),
     ),
+    email: createFakeEmail(firestore),
     eSign: createFakeESign(firestore),
     identity: createFakeIdentity(firestore),
     locker: createFakeLocker(firestore),
+    push: createFakePush(firestore),
     sms: {
       send: (mobile, text, idempotencyKey = randomUUID()) =>
         deliverMessage(

@@ -19,6 +19,7 @@ export * from './model/totals';
 export * from './definitions';
 export * from './workflow';
 export * from './identity';
+export * from './alerts';
 export * from './documents';
 export * from './accounts';
 export * from './tracking';

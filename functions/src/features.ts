@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts';
 import { administrationFeature } from './administration';
+import { alertsFeature } from './alerts';
 import { applicationsFeature } from './applications';
 import type { Feature, ScheduledTask } from './core/feature';
 import { dashboardFeature } from './dashboard';
@@ -20,6 +21,7 @@ const FEATURES: Feature[] = [
   administrationFeature,
   identityFeature,
   eSignFeature,
+  alertsFeature,
   feedbackFeature,
   dashboardFeature,
   publishingFeature,

@@ -8,8 +8,11 @@ import {
 } from './providers/production';
 
 const settingsSecret = defineJsonSecret('ARZI_SETTINGS');
-const getServer = createLazyServer(initializeApp, () =>
-  createProductionProviders(settingsSchema.parse(settingsSecret.value())),
+const getServer = createLazyServer(initializeApp, firestore =>
+  createProductionProviders(
+    settingsSchema.parse(settingsSecret.value()),
+    firestore,
+  ),
 );
 
 // The functions' names come from their contracts, so they cannot be static exports.

@@ -1,6 +1,7 @@
 import type { Clock } from '@arzi/domain';
 import type { Device } from '../device/types';
 import type { FirebaseClient } from '../services/firebaseClient';
+import type { PushGateway } from '../services/pushGateway';
 
 export interface CrashContext {
   /** Where the error was caught, such as `render` or `outbox`. */
@@ -19,5 +20,6 @@ export interface AppDependencies extends FirebaseClient {
   webUrl: string;
   device: Device;
   clock: Clock;
+  push: PushGateway;
   crashReporter: CrashReporter;
 }

@@ -5,6 +5,7 @@ import { loadAppSettings } from '../config/appSettings';
 import type { Device } from '../device/types';
 import { createCrashReporter } from './crashReporter';
 import { createFirebaseClient } from './firebaseClient';
+import { createPushGateway } from './pushGateway';
 
 export function createProductionDependencies(
   appName: string,
@@ -22,6 +23,7 @@ export function createProductionDependencies(
     webUrl,
     device,
     clock: systemClock,
+    push: createPushGateway(client),
     crashReporter: createCrashReporter(
       client.functions,
       appName,

@@ -1,10 +1,16 @@
+import { planAlertJobs } from '../alerts/alertJobs';
 import { planDocumentJobs } from '../documents/documentJobs';
 import type { JobRequest } from '../jobs/jobType';
 import { planTotalsJobs } from '../totals/totalsJob';
 import type { ApplicationChange } from './applicationChange';
 import { planWorkflowJobs } from './workflowJobs';
 
-const PLANNERS = [planWorkflowJobs, planTotalsJobs, planDocumentJobs];
+const PLANNERS = [
+  planWorkflowJobs,
+  planTotalsJobs,
+  planDocumentJobs,
+  planAlertJobs,
+];
 
 /** The jobs that commit together with a change of an application. */
 export function planFollowUpJobs(change: ApplicationChange): JobRequest[] {

@@ -1,9 +1,11 @@
 import type { DocumentEngine } from '../documents/documentEngine';
 import type { AssessmentSystem } from './assessment';
 import type { TransactionDashboard } from './dashboard';
+import type { EmailGateway } from './email';
 import type { ESignProvider } from './eSign';
 import type { IdentityProvider } from './identity';
 import type { DocumentLocker } from './locker';
+import type { PushGateway } from './push';
 import type { SmsGateway } from './sms';
 import type { WebServiceClient } from './webService';
 
@@ -20,9 +22,11 @@ export interface Providers {
   assessment: AssessmentSystem;
   dashboard: TransactionDashboard;
   documentEngine: DocumentEngine;
+  email: EmailGateway;
   eSign: ESignProvider;
   identity: IdentityProvider;
   locker: DocumentLocker;
+  push: PushGateway;
   sms: SmsGateway;
   webService: WebServiceClient;
 }

@@ -1,6 +1,8 @@
 import type { Service } from '@arzi/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { planServiceAlertJobs } from '../alerts/alertJobs';
 import type { Context } from '../core/context';
+import { enqueueJob } from '../jobs/jobType';
 
 /** Every write to a service goes through here, with whatever must commit together with it. */
 export function commitServiceChange(
@@ -19,4 +21,8 @@ export function commitServiceChange(
       activeServiceCount: FieldValue.increment(activeCountChange),
     });
   }
+
+  planServiceAlertJobs(previous, service).forEach(job =>
+    enqueueJob(context, transaction, job),
+  );
 }

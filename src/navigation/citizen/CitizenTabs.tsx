@@ -1,11 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useUnreadBadge } from '../../hooks/useAlerts';
+import { CitizenAlertsScreen } from '../../screens/citizen/alerts/CitizenAlertsScreen';
 import { CitizenProfileScreen } from '../../screens/citizen/profile/CitizenProfileScreen';
 import { Tab, TAB_NAVIGATOR_PROPS } from '../tabs';
 
 export function CitizenTabs() {
   const { t } = useTranslation();
+  const unreadBadge = useUnreadBadge('citizen');
   return (
     <Tab.Navigator {...TAB_NAVIGATOR_PROPS}>
+      <Tab.Screen
+        name="Alerts"
+        component={CitizenAlertsScreen}
+        options={{ title: t('tabs.alerts'), tabBarBadge: unreadBadge }}
+      />
       <Tab.Screen
         name="Profile"
         component={CitizenProfileScreen}

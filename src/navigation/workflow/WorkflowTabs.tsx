@@ -1,11 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useUnreadBadge } from '../../hooks/useAlerts';
+import { DeskAlertsScreen } from '../../screens/workflow/alerts/DeskAlertsScreen';
 import { WorkflowProfileScreen } from '../../screens/workflow/profile/WorkflowProfileScreen';
 import { Tab, TAB_NAVIGATOR_PROPS } from '../tabs';
 
 export function WorkflowTabs() {
   const { t } = useTranslation();
+  const unreadBadge = useUnreadBadge('workflow');
   return (
     <Tab.Navigator {...TAB_NAVIGATOR_PROPS}>
+      <Tab.Screen
+        name="Alerts"
+        component={DeskAlertsScreen}
+        options={{ title: t('tabs.alerts'), tabBarBadge: unreadBadge }}
+      />
       <Tab.Screen
         name="Profile"
         component={WorkflowProfileScreen}

@@ -1,3 +1,6 @@
+import { PushReceiver } from '../../screens/shared/alerts/PushReceiver';
 import type { Feature } from '../feature';
 
-export const alertsFeature: Feature = {};
+export const alertsFeature: Feature = {
+  Background: () => <PushReceiver audience="workflow" />,
+};

@@ -47,6 +47,7 @@ async function launchApp(variant, device, startOptions, recordedErrors) {
   await applyStartOptions(dependencies, startOptions);
   const App = APPS[variant];
   view = render(<App dependencies={dependencies} />);
+  return dependencies;
 }
 
 /**
@@ -74,10 +75,15 @@ export async function startApp({
     /** Keeps storage, files and connectivity, and replaces `app.device`. */
     async restart(startOptions = {}) {
       app.device = createFakeDevice(app.device);
-      await launchApp(variant, app.device, startOptions, app.recordedErrors);
+      app.dependencies = await launchApp(
+        variant,
+        app.device,
+        startOptions,
+        app.recordedErrors,
+      );
     },
   };
-  await launchApp(
+  app.dependencies = await launchApp(
     variant,
     device,
     { login, tenant, language },
