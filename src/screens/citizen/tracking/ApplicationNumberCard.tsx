@@ -1,0 +1,61 @@
+import type { Application } from '@arzi/domain';
+import { useTranslation } from 'react-i18next';
+import { KeyValueList, ReferenceCard, useToast } from '../../../components';
+import { useDevice } from '../../../hooks';
+import { useFormat } from '../../../i18n';
+
+export function ApplicationNumberCard({
+  application,
+}: {
+  application: Application;
+}) {
+  const { t } = useTranslation(['tracking', 'common']);
+  const format = useFormat();
+  const { sharing } = useDevice();
+  const showToast = useToast();
+
+  function copyNumber() {
+    sharing.copyText(application.number);
+    showToast(t('common:copied'));
+  }
+
+  function formatFeeStatus({ feePaise, paymentStatus }: Application) {
+    if (feePaise === 0) {
+      return t('fee.none');
+    }
+    const amount = format.money(feePaise);
+    return t(paymentStatus === 'success' ? 'fee.paid' : 'fee.unpaid', {
+      amount,
+    });
+  }
+
+  return (
+    <ReferenceCard
+      label={t('facts.number')}
+      reference={application.number}
+      onCopy={copyNumber}
+    >
+      <KeyValueList
+        rows={[
+          {
+            label: t('facts.service'),
+            value: format.localize(application.serviceName),
+          },
+          {
+            label: t('facts.beneficiary'),
+            value: application.beneficiary.name,
+          },
+          {
+            label: t('facts.submitted'),
+            value: format.calendarDate(application.submittedOn),
+          },
+          { label: t('facts.fee'), value: formatFeeStatus(application) },
+          {
+            label: t('facts.dueDate'),
+            value: format.calendarDate(application.dueDate),
+          },
+        ]}
+      />
+    </ReferenceCard>
+  );
+}
