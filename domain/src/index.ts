@@ -26,3 +26,4 @@ export * from './tracking';
 export * from './feedback';
 export * from './dashboard';
 export * from './administration';
+export * from './tasks';

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { createThemedStyles, FLOATING_SHADOW, SPACING } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Touchable } from '../basics/Touchable';
@@ -50,15 +50,18 @@ export function TabBar({
       />
     );
   });
+  const focusedRoute = state.routes[state.index];
+  const focusedOptions = focusedRoute && descriptors[focusedRoute.key]?.options;
   const middleIndex = Math.ceil(tabs.length / 2);
 
   return (
-    <View
+    <Animated.View
       role="tablist"
       testID="tab-bar"
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) },
+        focusedOptions?.tabBarStyle,
       ]}
     >
       {onScan ? (
@@ -76,7 +79,7 @@ export function TabBar({
       ) : (
         tabs
       )}
-    </View>
+    </Animated.View>
   );
 }
 
