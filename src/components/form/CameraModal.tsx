@@ -1,0 +1,69 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import type { CameraHandle } from '../../device/types';
+import { useAction, useDevice } from '../../hooks';
+import { Button } from '../basics/Button';
+import { InverseSurface } from '../basics/InverseSurface';
+import { Text } from '../basics/Text';
+import { FieldError } from '../inputs/Field';
+import { Screen } from '../templates/Screen';
+
+interface Props {
+  title: string;
+  onCapture(uri: string): void;
+  onUnavailable(): void;
+  onClose(): void;
+}
+
+export function CameraModal({
+  title,
+  onCapture,
+  onUnavailable,
+  onClose,
+}: Props) {
+  const { t } = useTranslation('form');
+  const { CameraView } = useDevice().camera;
+  const cameraRef = useRef<CameraHandle>(null);
+  const capture = useAction(async () => {
+    if (cameraRef.current) {
+      onCapture(await cameraRef.current.takePhoto());
+    }
+  });
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <Screen
+        title={title}
+        onBack={onClose}
+        isScrollable={false}
+        footer={
+          <>
+            <FieldError
+              message={capture.error ? t('camera.failed') : undefined}
+            />
+            <Text variant="small" color="secondaryText" isCentered>
+              {t('camera.hint')}
+            </Text>
+            <Button
+              icon="camera"
+              label={t('camera.takePhoto')}
+              isBusy={capture.isBusy}
+              onPress={capture.run}
+            />
+          </>
+        }
+      >
+        <InverseSurface style={styles.preview}>
+          <CameraView ref={cameraRef} onUnavailable={onUnavailable} />
+        </InverseSurface>
+      </Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ preview: { flex: 1 } });

@@ -1,0 +1,115 @@
+import { fileRefSchema, type FileRef } from '@arzi/domain';
+import { useContext, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n';
+import { Button } from '../basics/Button';
+import { Row } from '../basics/layout';
+import { Field } from '../inputs/Field';
+import { Notice } from '../states/Notice';
+import { AnnexureRow } from './AnnexureRow';
+import { AttachedFile } from './AttachedFile';
+import { CameraModal } from './CameraModal';
+import type { ControlProps } from './fieldProps';
+import { FileSuggestionsContext } from './FileSuggestionsContext';
+import { SourceTile } from './SourceTile';
+import { useFileSources } from './useFileSources';
+
+export function FileControl({
+  field,
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  onBlur,
+}: ControlProps) {
+  const { t } = useTranslation('form');
+  const fileStem = useFormat().localize(field.label);
+  const suggestions = useContext(FileSuggestionsContext)(field);
+  const file = useMemo(() => fileRefSchema.safeParse(value).data, [value]);
+  const [isReplacing, setIsReplacing] = useState(false);
+  const sources = useFileSources(label, fileStem, setFile);
+  const tileProps = { fieldLabel: label, isDisabled: sources.isImporting };
+  const isChoosing = !file || isReplacing;
+
+  function setFile(nextFile: FileRef | null) {
+    setIsReplacing(false);
+    onChange(nextFile);
+    onBlur();
+  }
+
+  return (
+    <Field
+      label={label}
+      hint={hint ?? (isChoosing ? t('file.hint') : undefined)}
+      error={sources.errorMessage ?? error}
+    >
+      {file && (
+        <AttachedFile
+          file={file}
+          label={label}
+          onReplace={() => setIsReplacing(!isReplacing)}
+          onRemove={() => setFile(null)}
+        />
+      )}
+      {isChoosing && (
+        <>
+          {suggestions
+            .filter(suggestion => suggestion.file.id !== file?.id)
+            .map(suggestion => (
+              <AnnexureRow
+                key={suggestion.file.id}
+                file={suggestion.file}
+                status={suggestion.source}
+                actions={
+                  <Button
+                    variant="link"
+                    label={t('file.useAgain')}
+                    accessibilityLabel={`${t('file.useAgain')}: ${label}, ${suggestion.source}`}
+                    onPress={() => setFile(suggestion.file)}
+                  />
+                }
+              />
+            ))}
+          <Row gap="sm" isWrapping>
+            <SourceTile
+              {...tileProps}
+              icon="camera-outline"
+              label={t('file.camera')}
+              onPress={sources.openCamera}
+            />
+            <SourceTile
+              {...tileProps}
+              icon="images-outline"
+              label={t('file.gallery')}
+              onPress={sources.attachPhoto}
+            />
+            {sources.canReceivePdf && (
+              <SourceTile
+                {...tileProps}
+                icon="document-outline"
+                label={t('file.pdf')}
+                onPress={sources.waitForPdf}
+              />
+            )}
+          </Row>
+          {sources.isWaitingForPdf && (
+            <Notice
+              tone="info"
+              title={t('file.waitingForPdf')}
+              message={t('file.pdfInstructions')}
+            />
+          )}
+        </>
+      )}
+      {sources.isCameraOpen && (
+        <CameraModal
+          title={fileStem}
+          onCapture={sources.attachPhoto}
+          onUnavailable={sources.fallBackToPicker}
+          onClose={sources.closeCamera}
+        />
+      )}
+    </Field>
+  );
+}
