@@ -1,0 +1,5 @@
+export * from './beneficiaries';
+export * from './draft';
+export * from './prefill';
+export * from './refusals';
+export * from './sync';
