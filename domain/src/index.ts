@@ -27,3 +27,4 @@ export * from './feedback';
 export * from './dashboard';
 export * from './administration';
 export * from './tasks';
+export * from './drafts';
