@@ -12,6 +12,7 @@ export * from './basics/layout';
 export * from './basics/useAnnouncement';
 export * from './content/Badge';
 export * from './content/Card';
+export * from './content/CardText';
 export * from './content/FactGrid';
 export * from './content/IconRow';
 export * from './content/KeyValueList';
