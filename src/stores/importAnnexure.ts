@@ -7,14 +7,11 @@ import {
 } from '@arzi/domain';
 import type { Device } from '../device/types';
 
-const MAX_STEM_LENGTH = 100;
-
 /** Copies a file into the app's storage, after checking its size and content. */
 export async function importAnnexure(
   { files, createId }: Device,
   sourceUri: string,
   contentType: FileRef['contentType'],
-  stem: string,
 ): Promise<FileRef> {
   const id = createId();
   const localName = getLocalFileName({ id, contentType });
@@ -33,10 +30,8 @@ export async function importAnnexure(
         `The file's content is not ${contentType}`,
       );
     }
-    const safeStem = stem.replace(/[/\\]/g, '-').slice(0, MAX_STEM_LENGTH);
-    const name = getLocalFileName({ id: safeStem, contentType });
     const sha256 = await files.getSha256(localName);
-    return { id, name, contentType, size, sha256 };
+    return { id, name: localName, contentType, size, sha256 };
   } catch (error) {
     await files.removeFile(localName);
     throw error;

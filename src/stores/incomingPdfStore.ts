@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { defineAccountStore } from './accountScope';
 
 /** A file field that is on screen. */
-interface PdfTarget {
+export interface PdfTarget {
   id: string;
   label: string;
   attachFile(file: FileRef): void;

@@ -68,3 +68,11 @@ export function listAttachedFiles(values: FormValues): FileRef[] {
       : [];
   });
 }
+
+const MAX_STEM_LENGTH = 100;
+
+/** Names a file after its field, since the camera and other apps give no useful name. */
+export function renameFile(file: FileRef, label: string): FileRef {
+  const stem = label.replace(/[/\\]/g, '-').slice(0, MAX_STEM_LENGTH);
+  return { ...file, name: file.name.replace(/^.*(?=\.)/, () => stem) };
+}

@@ -1,17 +1,15 @@
-import { fileRefSchema, type FileRef } from '@arzi/domain';
-import { useContext, useMemo, useState } from 'react';
+import { fileRefSchema, renameFile, type FileRef } from '@arzi/domain';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n';
-import { Button } from '../basics/Button';
 import { Row } from '../basics/layout';
 import { Field } from '../inputs/Field';
 import { Notice } from '../states/Notice';
-import { AnnexureRow } from './AnnexureRow';
 import { AttachedFile } from './AttachedFile';
 import { CameraModal } from './CameraModal';
 import type { ControlProps } from './fieldProps';
-import { FileSuggestionsContext } from './FileSuggestionsContext';
 import { SourceTile } from './SourceTile';
+import { SuggestedFiles } from './SuggestedFiles';
 import { useFileSources } from './useFileSources';
 
 export function FileControl({
@@ -24,11 +22,12 @@ export function FileControl({
   onBlur,
 }: ControlProps) {
   const { t } = useTranslation('form');
-  const fileStem = useFormat().localize(field.label);
-  const suggestions = useContext(FileSuggestionsContext)(field);
+  const plainLabel = useFormat().localize(field.label);
   const file = useMemo(() => fileRefSchema.safeParse(value).data, [value]);
   const [isReplacing, setIsReplacing] = useState(false);
-  const sources = useFileSources(label, fileStem, setFile);
+  const sources = useFileSources(label, newFile =>
+    setFile(renameFile(newFile, plainLabel)),
+  );
   const tileProps = { fieldLabel: label, isDisabled: sources.isImporting };
   const isChoosing = !file || isReplacing;
 
@@ -54,23 +53,12 @@ export function FileControl({
       )}
       {isChoosing && (
         <>
-          {suggestions
-            .filter(suggestion => suggestion.file.id !== file?.id)
-            .map(suggestion => (
-              <AnnexureRow
-                key={suggestion.file.id}
-                file={suggestion.file}
-                status={suggestion.source}
-                actions={
-                  <Button
-                    variant="link"
-                    label={t('file.useAgain')}
-                    accessibilityLabel={`${t('file.useAgain')}: ${label}, ${suggestion.source}`}
-                    onPress={() => setFile(suggestion.file)}
-                  />
-                }
-              />
-            ))}
+          <SuggestedFiles
+            label={label}
+            reuseKey={field.reuseKey}
+            attachedFileId={file?.id}
+            onAttach={setFile}
+          />
           <Row gap="sm" isWrapping>
             <SourceTile
               {...tileProps}
@@ -104,7 +92,7 @@ export function FileControl({
       )}
       {sources.isCameraOpen && (
         <CameraModal
-          title={fileStem}
+          title={plainLabel}
           onCapture={sources.attachPhoto}
           onUnavailable={sources.fallBackToPicker}
           onClose={sources.closeCamera}

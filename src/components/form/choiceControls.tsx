@@ -1,9 +1,7 @@
 import { formatFieldValue } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n';
-import { SPACING } from '../../theme';
 import { Text } from '../basics/Text';
 import { Checkbox } from '../inputs/Checkbox';
 import { Field } from '../inputs/Field';
@@ -11,6 +9,7 @@ import { SelectableCard } from '../inputs/SelectableCard';
 import { SelectField } from '../inputs/SelectField';
 import { PickerSheet } from '../overlays/PickerSheet';
 import type { ControlProps } from './fieldProps';
+import { OptionRow } from './OptionRow';
 
 const MAX_RADIO_COUNT = 4;
 
@@ -41,17 +40,16 @@ export function SelectControl({
   if (options.length <= MAX_RADIO_COUNT) {
     return (
       <Field label={label} hint={hint} error={error}>
-        <View role="radiogroup" aria-label={label} style={styles.options}>
+        <OptionRow label={label}>
           {options.map(option => (
-            <View key={option.value} style={styles.option}>
-              <SelectableCard
-                title={option.label}
-                isSelected={option === selectedOption}
-                onPress={() => selectOption(option.value)}
-              />
-            </View>
+            <SelectableCard
+              key={option.value}
+              title={option.label}
+              isSelected={option === selectedOption}
+              onPress={() => selectOption(option.value)}
+            />
           ))}
-        </View>
+        </OptionRow>
       </Field>
     );
   }
@@ -104,8 +102,3 @@ export function CheckboxControl({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  option: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});

@@ -1,4 +1,9 @@
-import type { FieldError, FormEvaluation, FormValues } from '@arzi/domain';
+import type {
+  FieldError,
+  FormEvaluation,
+  FormField,
+  FormValues,
+} from '@arzi/domain';
 import { createStore } from 'zustand';
 
 export type ErrorsByKey = Record<string, FieldError>;
@@ -15,6 +20,11 @@ export interface FormState {
 
 export function getRootKey(path: string): string {
   return path.split('.')[0] ?? path;
+}
+
+export function hasError(errorsByKey: ErrorsByKey, fields: FormField[]) {
+  const invalidKeys = Object.keys(errorsByKey).map(getRootKey);
+  return fields.some(({ key }) => invalidKeys.includes(key));
 }
 
 export function getVisibleError(

@@ -7,7 +7,7 @@ import {
   type FormField,
   type FormValues,
 } from '@arzi/domain';
-import { createRef, useEffect, useState } from 'react';
+import { createRef, useEffect, useRef, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { useAccountStore, useClock } from '../../hooks';
@@ -25,6 +25,13 @@ interface FormOptions {
 }
 
 export type DefinitionForm = ReturnType<typeof createDefinitionForm>;
+
+/** Leaves out the empty list that a repeating group reports on mount, which is no edit. */
+function serializeValues(values: FormValues): string {
+  return JSON.stringify(values, (_key, value: unknown) =>
+    Array.isArray(value) && value.length === 0 ? undefined : value,
+  );
+}
 
 function createDefinitionForm(
   { compiledForm, contextValues, timeZone = DEFAULT_TIME_ZONE }: FormOptions,
@@ -70,9 +77,14 @@ function createDefinitionForm(
       const { evaluation } = store.getState();
       return revealErrors(evaluation.errorsByKey, fields) ? null : evaluation;
     },
-    showErrors(serverErrors: ErrorsByKey) {
+    /** An error that the app's own rules do not find stays until its field changes. */
+    showErrors(errorsByKey: ErrorsByKey) {
+      const ownErrors = store.getState().evaluation.errorsByKey;
+      const serverErrors = Object.fromEntries(
+        Object.entries(errorsByKey).filter(([path]) => !ownErrors[path]),
+      );
       store.setState({ serverErrors });
-      revealErrors(serverErrors, compiledForm.fields);
+      revealErrors(errorsByKey, compiledForm.fields);
     },
     listPendingFiles: () =>
       uploads.listPendingFiles(store.getState().evaluation.annexures),
@@ -92,14 +104,20 @@ export function useDefinitionForm(options: FormOptions): DefinitionForm {
     createDefinitionForm(options, hookForm, clock, uploads),
   );
   const { subscribe } = hookForm;
+  const lastText = useRef(serializeValues(defaultValues ?? {}));
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback({ values, name }) {
-          // The library mutates `values` in place.
-          const copiedValues: FormValues = JSON.parse(JSON.stringify(values));
+          const text = serializeValues(values);
+          if (text === lastText.current) {
+            return;
+          }
+          lastText.current = text;
+          // A copy, because the library mutates `values` in place.
+          const copiedValues: FormValues = JSON.parse(text);
           form.recordChange(copiedValues, name);
           onChange?.(copiedValues);
         },

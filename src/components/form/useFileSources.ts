@@ -10,7 +10,6 @@ import { useToast } from '../overlays/Toast';
 /** The camera, the gallery and "Open with Arzi", for one file field. */
 export function useFileSources(
   label: string,
-  fileStem: string,
   onAttach: (file: FileRef) => void,
 ) {
   const { t } = useTranslation('form');
@@ -51,7 +50,7 @@ export function useFileSources(
     setIsCameraOpen(false);
     const uri = cameraUri ?? (await pickPhotoUri());
     if (uri) {
-      onAttach(await importAnnexure(device, uri, 'image/jpeg', fileStem));
+      onAttach(await importAnnexure(device, uri, 'image/jpeg'));
     }
   });
 

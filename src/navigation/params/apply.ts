@@ -1,8 +1,20 @@
+import type { FieldError, SavedBeneficiary } from '@arzi/domain';
+
 export type ApplyParams = {
-  /** Starts or resumes a draft. `mode` is set by an operator. */
+  /** Starts or resumes a draft. With `mode`, an operator starts one for a walk-in. */
   Apply: { serviceId: string; mode?: 'kiosk' | 'office' };
-  ApplicationForm: { draftId: string; sectionId?: string };
+  ApplicationForm: {
+    draftId: string;
+    pageIndex?: number;
+    /** Continue skips the pages that need no attention. */
+    returnsToReview?: boolean;
+    /** Shown when the page opens. */
+    errorsByKey?: Record<string, FieldError>;
+  };
+  EditWalkIn: { draftId: string };
   Review: { draftId: string };
-  Acknowledgement: { applicationId: string };
+  SubmitQueued: { draftId: string };
+  Acknowledgement: { applicationId: string; claimCode?: string };
   Beneficiaries: undefined;
+  EditBeneficiary: { beneficiary?: SavedBeneficiary };
 };

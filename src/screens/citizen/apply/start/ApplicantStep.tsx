@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ListCard, Screen, Text } from '../../../../components';
+
+interface Props {
+  title: string;
+  onSelect(isWalkIn: boolean): void;
+  onBack(): void;
+}
+
+/** Asks an operator whom the application is for. */
+export function ApplicantStep({ title, onSelect, onBack }: Props) {
+  const { t } = useTranslation('apply');
+  return (
+    <Screen title={title} onBack={onBack}>
+      <Text role="heading" variant="title">
+        {t('applicant.title')}
+      </Text>
+      <ListCard
+        icon="people"
+        title={t('applicant.walkIn')}
+        subtitle={t('applicant.walkInHint')}
+        onPress={() => onSelect(true)}
+      />
+      <ListCard
+        icon="person"
+        tint="blue"
+        title={t('applicant.self')}
+        subtitle={t('applicant.selfHint')}
+        onPress={() => onSelect(false)}
+      />
+    </Screen>
+  );
+}
