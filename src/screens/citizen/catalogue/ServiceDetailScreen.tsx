@@ -22,6 +22,7 @@ import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ResourceFallback } from '../../shared/status/ResourceFallback';
 import { StatusBanner } from '../../shared/status/StatusBanner';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { useTenantDirectory } from '../tracking/useTenantDirectory';
 import { ServiceFacts } from './ServiceFacts';
 import { ServiceGuide } from './ServiceGuide';
@@ -58,6 +59,11 @@ function ServiceDetail({ service }: { service: Service }) {
       }
       actions={
         <>
+          <AlertsButton
+            targetType="service"
+            targetId={service.id}
+            targetName={name}
+          />
           {tenant && department && (
             <IconButton
               icon="share-social-outline"

@@ -4,6 +4,7 @@ import { useAppNavigation, type Resource } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ResourceMarker } from '../../shared/status/ResourceMarker';
 import { StatusBanner } from '../../shared/status/StatusBanner';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { FeedbackRow } from '../feedback/FeedbackRow';
 import { ApplicationLoader, type LoadedApplication } from './ApplicationLoader';
 import { OfficeMessage } from './OfficeMessage';
@@ -29,6 +30,13 @@ function Tracker({ resource, ...loaded }: Props) {
       title={title}
       subtitle={application.beneficiary.name}
       onBack={navigation.goBack}
+      actions={
+        <AlertsButton
+          targetType="application"
+          targetId={application.id}
+          targetName={title}
+        />
+      }
       onRefresh={resource.refresh}
       banner={<StatusBanner />}
       footer={action && <Button {...action} />}
