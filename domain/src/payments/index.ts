@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './payment';
+export * from './settlement';
+export * from './wallet';
