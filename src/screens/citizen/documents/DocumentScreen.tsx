@@ -1,12 +1,15 @@
 import type { ScreenProps } from '../../../navigation/stack';
 import { DocumentView } from '../../shared/documents/DocumentView';
+import { FeedbackRow } from '../feedback/FeedbackRow';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>) {
   return (
     <DocumentView
       documentId={route.params.documentId}
       audience="holder"
-      renderExtras={() => null}
+      renderExtras={document => (
+        <FeedbackRow applicationId={document.applicationId} />
+      )}
     />
   );
 }
