@@ -174,7 +174,21 @@ service cloud.firestore {
     }
 
     match /payments/{paymentId} {
-      allow read: if canReadApplication(getApplication(resource.data.applicationId));
+      allow read: if isUser(resource.data.walletUid)
+        || canReadApplication(getApplication(resource.data.applicationId));
+    }
+
+    match /wallets/{uid} {
+      allow read: if isUser(uid) || isTenantAdmin(resource.data.tenantId);
+
+      match /ledger/{sequence} {
+        allow read: if isUser(uid) || isTenantAdmin(resource.data.tenantId);
+      }
+    }
+
+    match /handovers/{documentId} {
+      allow read: if (isUser(resource.data.staffUid) && isStaff())
+        || canReadApplication(getApplication(resource.data.applicationId));
     }
 
     match /feedback/{applicationId} {

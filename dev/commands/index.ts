@@ -1,6 +1,7 @@
 import type { Server } from '../../functions/src/core/context';
 import * as identityCommands from './identityCommands';
 import * as applicationCommands from './applicationCommands';
+import * as paymentCommands from './paymentCommands';
 import * as seedCommands from './seedCommands';
 import * as serverCommands from './serverCommands';
 
@@ -8,6 +9,7 @@ import * as serverCommands from './serverCommands';
 const COMMANDS = {
   ...identityCommands,
   ...applicationCommands,
+  ...paymentCommands,
   ...seedCommands,
   ...serverCommands,
 };

@@ -11,6 +11,7 @@ import { createFakeESign } from './fakeESign';
 import { createFakeIdentity } from './fakeIdentity';
 import { createFakeLocker } from './fakeLocker';
 import { createFakePush } from './fakePush';
+import { createFakePayments } from './fakePayments';
 import { createDevClock, deliverMessage } from './fakeState';
 import { createFakeWebService } from './fakeWebService';
 
@@ -32,6 +33,7 @@ export function createDevProviders(firestore: Firestore): Providers {
     identity: createFakeIdentity(firestore),
     locker: createFakeLocker(firestore),
     push: createFakePush(firestore),
+    payments: createFakePayments(firestore),
     sms: {
       send: (mobile, text, idempotencyKey = randomUUID()) =>
         deliverMessage(

@@ -6,6 +6,7 @@ import { createFunctions } from '../../functions/src/createFunctions';
 import { serveCommand } from '../commands/serveCommand';
 import { createDevProviders } from './createDevProviders';
 import { serveESignSandbox } from './serveESignSandbox';
+import { servePaymentSandbox } from './servePaymentSandbox';
 
 const getServer = createLazyServer(initializeApp, createDevProviders);
 const options = { region: FUNCTIONS_REGION, timeoutSeconds: 540 };
@@ -14,6 +15,9 @@ module.exports = {
   ...createFunctions(getServer),
   eSignSandbox: onRequest(options, (request, response) =>
     serveESignSandbox(getServer().firestore, request, response),
+  ),
+  paymentSandbox: onRequest(options, (request, response) =>
+    servePaymentSandbox(getServer().firestore, request, response),
   ),
   runDevCommand: onRequest(options, (request, response) =>
     serveCommand(getServer(), request, response),

@@ -18,6 +18,8 @@ export * from './model/proofs';
 export * from './model/totals';
 export * from './definitions';
 export * from './workflow';
+export * from './payments';
+export * from './operators';
 export * from './identity';
 export * from './alerts';
 export * from './documents';

@@ -11,12 +11,18 @@ import { filesFeature } from './files';
 import { identityFeature } from './identity';
 import { runDueJobs } from './jobs/runJob';
 import { publicPageRoute } from './publicPages';
+import { operatorsFeature } from './operators';
+import { paymentsFeature } from './payments';
 import { publishingFeature } from './publishing';
 import { staffFeature } from './staff';
+import { walletFeature } from './wallet';
 
 const FEATURES: Feature[] = [
   accountsFeature,
   applicationsFeature,
+  paymentsFeature,
+  walletFeature,
+  operatorsFeature,
   staffFeature,
   administrationFeature,
   identityFeature,

@@ -1,6 +1,7 @@
 import { planAlertJobs } from '../alerts/alertJobs';
 import { planDocumentJobs } from '../documents/documentJobs';
 import type { JobRequest } from '../jobs/jobType';
+import { planReversalJobs } from '../payments/paymentJobs';
 import { planTotalsJobs } from '../totals/totalsJob';
 import type { ApplicationChange } from './applicationChange';
 import { planWorkflowJobs } from './workflowJobs';
@@ -8,6 +9,7 @@ import { planWorkflowJobs } from './workflowJobs';
 const PLANNERS = [
   planWorkflowJobs,
   planTotalsJobs,
+  planReversalJobs,
   planDocumentJobs,
   planAlertJobs,
 ];

@@ -6,6 +6,7 @@ import type { ESignProvider } from './eSign';
 import type { IdentityProvider } from './identity';
 import type { DocumentLocker } from './locker';
 import type { PushGateway } from './push';
+import type { PaymentGateways } from './paymentGateways';
 import type { SmsGateway } from './sms';
 import type { WebServiceClient } from './webService';
 
@@ -26,6 +27,7 @@ export interface Providers {
   eSign: ESignProvider;
   identity: IdentityProvider;
   locker: DocumentLocker;
+  payments: PaymentGateways;
   push: PushGateway;
   sms: SmsGateway;
   webService: WebServiceClient;

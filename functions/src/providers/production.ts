@@ -13,6 +13,7 @@ import { createESignProvider } from './eSign';
 import { createIdentityProvider } from './identity';
 import { createDocumentLocker } from './locker';
 import { createPushGateway } from './push';
+import { createPaymentGateways } from './paymentGateways';
 import { createSmsGateway } from './sms';
 import { createWebServiceClient } from './webService';
 
@@ -45,6 +46,7 @@ export function createProductionProviders(
     identity: createIdentityProvider(connectors.identity),
     locker: createDocumentLocker(connectors.locker),
     push: createPushGateway(firestore),
+    payments: createPaymentGateways(connectors),
     sms: createSmsGateway(connectors.sms),
     // Tenants choose endpoint URLs, so private and link-local addresses are refused.
     webService: createWebServiceClient(new RequestFilteringHttpsAgent()),
