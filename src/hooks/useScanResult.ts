@@ -8,6 +8,9 @@ import { useEffect, useState } from 'react';
 import { useClock, useIsOnline, useServices } from './useAppCore';
 import { useCatalogue } from './useCatalogue';
 
+/** After this the offline result is shown; a later answer still replaces it. */
+const SERVER_TIMEOUT_MS = 10_000;
+
 const NO_PERMISSIONS = {
   applicationId: null,
   canRevoke: false,
@@ -40,11 +43,18 @@ export function useScanResult(qrContent: string): ScanCheck {
     isOnline && !isDecidedLocally && !hasServerFailed && !onlineResult;
 
   useEffect(() => {
-    if (shouldAskServer) {
-      callables
-        .call(verifyDocumentContract, { qrContent })
-        .then(setOnlineResult, () => setHasServerFailed(true));
+    if (!shouldAskServer) {
+      return undefined;
     }
+    const markFailure = () => setHasServerFailed(true);
+    const timer = setTimeout(markFailure, SERVER_TIMEOUT_MS);
+    callables
+      .call(verifyDocumentContract, { qrContent })
+      .then(
+        result => setOnlineResult(current => current ?? result),
+        markFailure,
+      );
+    return () => clearTimeout(timer);
   }, [callables, qrContent, shouldAskServer]);
 
   const cachedTenants = tenants.data;

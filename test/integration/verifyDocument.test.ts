@@ -80,6 +80,13 @@ describe('the verification page', () => {
     );
   });
 
+  test('refers to a font that is served', async () => {
+    const response = await requestPage(certificate.url);
+    const [, fontPath] = (await response.text()).match(/url\((.+?)\)/);
+    const { headers } = await fetch(new URL(fontPath, response.url));
+    expect(headers.get('content-type')).toBe('font/woff2');
+  });
+
   test('shows no other field', async () => {
     expect(await readPage(certificate.url)).not.toContain('Rural Hospital');
   });

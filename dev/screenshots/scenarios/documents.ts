@@ -54,10 +54,10 @@ async function captureHolderScreens(context: ScenarioContext) {
   });
 
   await openMyDocuments(context, 'citizen');
-  await page.getByText(birth.applicationNumber).waitFor();
-  await page.getByText(income.applicationNumber).waitFor();
+  await page.getByRole('button', { name: birth.applicationNumber }).waitFor();
+  await page.getByRole('button', { name: income.applicationNumber }).waitFor();
   await context.capture('my-documents');
-  await page.getByText(income.applicationNumber).click();
+  await page.getByRole('button', { name: income.applicationNumber }).click();
   await captureWhenShown(context, 'documents:savedOffline', 'document');
   await pressButton(context, 'documents:viewPdf');
   await page.getByText(income.file.name).waitFor();
@@ -72,7 +72,7 @@ async function captureHolderScreens(context: ScenarioContext) {
   await context.capture('document-revoked');
 
   await pressButton(context, 'common:back');
-  await page.getByText(birth.applicationNumber).click();
+  await page.getByRole('button', { name: birth.applicationNumber }).click();
   const download = page.waitForEvent('download');
   await pressButton(context, 'common:download');
   await (await download).saveAs(path.join(outputDirectory, 'certificate.pdf'));
@@ -157,6 +157,7 @@ async function captureVerificationPages({
     serviceId: 'mh-income',
   });
   await page.goto(`${document.qrPayload}?lang=${language}`);
+  await page.evaluate('document.fonts.ready');
   await capture('web-verification-valid');
   await page.goto(`${alterQrContent(document)}?lang=${language}`);
   await capture('web-verification-altered');

@@ -4,6 +4,7 @@ import type { SignPdf } from './pdf/signPdf';
 import type { SigningKeys } from './signingKeys';
 
 export interface DocumentEngine {
+  assetsDirectory: string;
   getQrKey(): Promise<QrKey>;
   renderPdf: RenderPdf;
   signPdf: SignPdf;
@@ -45,6 +46,7 @@ export function createDocumentEngine(
   });
 
   return {
+    assetsDirectory,
     getQrKey: memoizeLoader(async () => {
       const { qrSecretKey } = await requireKeys();
       return createQrKey(Uint8Array.from(Buffer.from(qrSecretKey, 'hex')));

@@ -1,4 +1,5 @@
 import type { Feature } from '../core/feature';
+import { fontRoute } from '../web/fonts';
 import { issueDocumentHandler, supersedeOrderHandler } from './issueDocument';
 import { publishQrKeyToAllTenants } from './publishQrKey';
 import { pushToLockerHandler } from './pushToLocker';
@@ -11,7 +12,7 @@ import { verifyDocument } from './verifyDocument';
 
 export const documentsFeature: Feature = {
   callables: [verifyDocument, revokeDocument, redeemTicket],
-  routes: [qrVerificationRoute, documentVerificationRoute],
+  routes: [qrVerificationRoute, documentVerificationRoute, fontRoute],
   jobHandlers: [
     issueDocumentHandler,
     supersedeOrderHandler,

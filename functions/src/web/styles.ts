@@ -1,4 +1,4 @@
-/** The app's tokens as one inline style sheet, so that a page needs a single request. */
+/** The app's tokens as one inline style sheet. */
 export const STYLES = `
 :root {
   color-scheme: light dark;

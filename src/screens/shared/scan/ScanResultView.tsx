@@ -76,6 +76,8 @@ export function ScanResultView({
     statusSummary.message = t('offline.unknownKeyMessage');
   }
 
+  const hasOfflineNotice = isOffline && status !== 'altered';
+
   return (
     <ResultScreen
       {...(summary ?? statusSummary)}
@@ -92,21 +94,25 @@ export function ScanResultView({
         </>
       }
     >
-      {isOffline && status !== 'altered' && (
-        <Notice
-          tone="attention"
-          icon="cloud-offline-outline"
-          title={t('offline.title')}
-          message={t('offline.message')}
-          action={
-            isOnline
-              ? { label: t('offline.action'), onPress: retry }
-              : undefined
-          }
-        />
+      {(document || hasOfflineNotice) && (
+        <>
+          {hasOfflineNotice && (
+            <Notice
+              tone="attention"
+              icon="cloud-offline-outline"
+              title={t('offline.title')}
+              message={t('offline.message')}
+              action={
+                isOnline
+                  ? { label: t('offline.action'), onPress: retry }
+                  : undefined
+              }
+            />
+          )}
+          {document && <VerifiedDetails document={document} status={status} />}
+          {children}
+        </>
       )}
-      {document && <VerifiedDetails document={document} status={status} />}
-      {children}
     </ResultScreen>
   );
 }

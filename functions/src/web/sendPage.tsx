@@ -1,6 +1,7 @@
 import { LANGUAGES, type Language, type Tenant } from '@arzi/domain';
 import type { Request, Response } from 'express';
 import type { ReactElement } from 'react';
+import { createFontRules } from './fonts';
 
 /** `?lang=`, else the browser's preference, else the tenant's first language. */
 export function choosePageLanguage(
@@ -24,14 +25,23 @@ export async function sendPage(
 ): Promise<void> {
   // Loaded on first use, so that other functions start without it.
   const { renderToStaticMarkup } = await import('react-dom/server');
+  const markup = renderToStaticMarkup(
+    <>
+      {page}
+      {/* React moves a style that has a precedence into the page's head. */}
+      <style href="fonts" precedence="default">
+        {createFontRules(response.req.path)}
+      </style>
+    </>,
+  );
   response
     .set({
       'Content-Security-Policy':
-        "default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
+        "default-src 'none'; img-src data:; style-src 'unsafe-inline'; font-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'",
       'Referrer-Policy': 'no-referrer',
       'X-Content-Type-Options': 'nosniff',
       Vary: 'Accept-Language',
     })
     .type('html')
-    .send(`<!doctype html>${renderToStaticMarkup(page)}`);
+    .send(`<!doctype html>${markup}`);
 }
