@@ -1,5 +1,4 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
 import type { Language } from '@arzi/domain';
 import { createInstance, type i18n } from 'i18next';
 import { NAMESPACES } from './namespaces';
