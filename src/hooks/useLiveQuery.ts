@@ -1,10 +1,8 @@
-import type { QuerySpec } from '@arzi/domain';
+import { DEFAULT_PAGE_SIZE, type QuerySpec } from '@arzi/domain';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useServices } from './useAppCore';
 import { useResource, type CacheOptions } from './useResource';
-
-const DEFAULT_PAGE_SIZE = 20;
 
 interface QueryOptions extends CacheOptions {
   /** `Infinity` loads every document. */

@@ -26,6 +26,9 @@ export interface QuerySpec {
   orderBy?: readonly QueryOrder[];
 }
 
+/** The documents that a list loads at a time. */
+export const DEFAULT_PAGE_SIZE = 20;
+
 /** Matches the documents whose `field` starts with `prefix`. */
 export function createPrefixFilters(
   field: string,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useUnreadBadge } from '../../hooks/useAlerts';
 import { DeskAlertsScreen } from '../../screens/workflow/alerts/DeskAlertsScreen';
 import { WorkflowProfileScreen } from '../../screens/workflow/profile/WorkflowProfileScreen';
+import { TaskQueueScreen } from '../../screens/workflow/tasks/TaskQueueScreen';
 import { Tab, TAB_NAVIGATOR_PROPS } from '../tabs';
 
 export function WorkflowTabs() {
@@ -9,6 +10,11 @@ export function WorkflowTabs() {
   const unreadBadge = useUnreadBadge('workflow');
   return (
     <Tab.Navigator {...TAB_NAVIGATOR_PROPS}>
+      <Tab.Screen
+        name="Tasks"
+        component={TaskQueueScreen}
+        options={{ title: t('tabs.tasks') }}
+      />
       <Tab.Screen
         name="Alerts"
         component={DeskAlertsScreen}
