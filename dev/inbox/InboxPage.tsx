@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 import { renderToStaticMarkup } from 'react-dom/server';
 import type { InboxMessages } from './listInboxMessages';
 
