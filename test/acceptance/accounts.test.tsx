@@ -71,6 +71,16 @@ it('stores the profile of a new mobile account as it was typed', async () => {
   );
 });
 
+it('opens the identity check after profile set-up when asked to', async () => {
+  await startApp({ tenant: 'mh' });
+  await requestOtp('+919855555555');
+  await enterOtp('+919855555555');
+  await fillProfile();
+  await press(/Add my identity number/, 'checkbox');
+  await press('Continue');
+  expect(await screen.findByLabelText(/Identity number/)).toBeOnTheScreen();
+});
+
 it('explains an incorrect code', async () => {
   await startApp({ tenant: 'mh' });
   await requestOtp('+919822222222');
