@@ -12,7 +12,7 @@ import { deliverAlert } from './deliverAlert';
 import { MAX_MESSAGE_ATTEMPTS } from './deliveryHandlers';
 
 export const alertApplicant = handleJob(alertApplicantJob, {
-  async run(context, { applicationId, kind }) {
+  async run(context, { applicationId, kind, at }) {
     const application = await requireRecord(
       context,
       `applications/${applicationId}`,
@@ -35,6 +35,7 @@ export const alertApplicant = handleJob(alertApplicantJob, {
       eventKey: context.jobId,
       audience: 'citizen',
       kind,
+      at,
       link: { type: 'application', id: applicationId },
       channels: listSubscribedChannels('application', subscription),
       getValues: language => getApplicationValues(application, language),

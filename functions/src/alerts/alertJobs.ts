@@ -3,6 +3,7 @@ import {
   applicantAlertKindSchema,
   findServiceAlertKind,
   idSchema,
+  instantSchema,
   listApplicantAlertKinds,
   paiseSchema,
   serviceAlertKindSchema,
@@ -25,6 +26,8 @@ import {
 const applicantPayloadSchema = z.object({
   applicationId: idSchema,
   kind: applicantAlertKindSchema,
+  /** When it happened; null for the time of delivery. */
+  at: instantSchema.nullable(),
 });
 export const alertApplicantJob = defineJobType(
   'alertApplicant',
@@ -44,6 +47,7 @@ export const alertOfficialsJob = defineJobType(
     /** An official gets one notification for all the tasks that share this. */
     groupKey: z.string(),
     actorUid: idSchema.nullable(),
+    at: instantSchema,
   }),
 );
 
@@ -64,13 +68,14 @@ export function planApplicantAlert(
   application: Application,
   kind: ApplicantAlertKind,
   eventKey: string,
+  at: string | null = null,
 ): JobRequest {
   return createJobRequest(
     application.applicantUid === null ? alertWalkInJob : alertApplicantJob,
     {
       key: `${eventKey}_${kind}`,
       tenantId: application.tenantId,
-      payload: { applicationId: application.id, kind },
+      payload: { applicationId: application.id, kind, at },
     },
   );
 }
@@ -101,7 +106,9 @@ export function planAlertJobs(change: ApplicationChange): JobRequest[] {
     before,
     application,
     actions.map(action => action.type),
-  ).map(kind => planApplicantAlert(application, kind, key));
+  ).map(kind =>
+    planApplicantAlert(application, kind, key, application.updatedAt),
+  );
 
   const { queueKey, ...task } = describeNewTask(change);
   if (queueKey !== null) {
@@ -114,6 +121,7 @@ export function planAlertJobs(change: ApplicationChange): JobRequest[] {
           queueKey,
           applicationId: application.id,
           actorUid: actions[0]?.actorUid ?? null,
+          at: application.updatedAt,
         },
       }),
     );

@@ -13,7 +13,8 @@ import { getApplicationValues } from './composeText';
 import { deliverAlert } from './deliverAlert';
 
 export const alertOfficials = handleJob(alertOfficialsJob, {
-  async run(context, { applicationId, queueKey, kind, groupKey, actorUid }) {
+  async run(context, payload) {
+    const { applicationId, queueKey, kind, groupKey, actorUid, at } = payload;
     const application = await requireRecord(
       context,
       `applications/${applicationId}`,
@@ -43,6 +44,7 @@ export const alertOfficials = handleJob(alertOfficialsJob, {
           eventKey: `${kind} ${groupKey}`,
           audience: 'workflow',
           kind,
+          at,
           link:
             kind === 'bulkTasks'
               ? { type: 'queue' }

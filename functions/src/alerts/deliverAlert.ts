@@ -50,6 +50,8 @@ interface Alert {
   eventKey: string;
   audience: Audience;
   kind: AlertKind;
+  /** When the event happened, so that a delayed job keeps the inbox in order. */
+  at?: string | null;
   link: AlertLink;
   channels: Channel[];
   getValues(language: Language): TextValues;
@@ -150,7 +152,7 @@ async function createNotification(
     isPushOffered: false,
     acknowledged: false,
     read: false,
-    at: context.now.toISOString(),
+    at: alert.at ?? context.now.toISOString(),
   };
   const batch = context.firestore.batch();
   batch.create(context.firestore.doc(getNotificationPath(key)), notification);
