@@ -1,6 +1,6 @@
 import {
   applicationSchema,
-  createRecentApplicationsQuery,
+  createApplicationGroupQuery,
   fileRefSchema,
   getServiceVersionPath,
   type Application,
@@ -41,7 +41,7 @@ export function useEarlierAnswers() {
   const { store, loadReuseKeys } = useAccountStore(getReuseKeyStore);
   const reuseKeysByPath = useStore(store);
   const { data, isLoading } = useLiveQuery(
-    createRecentApplicationsQuery(uid),
+    createApplicationGroupQuery(uid, 'all'),
     applicationSchema,
   );
 

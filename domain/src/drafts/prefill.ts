@@ -1,5 +1,4 @@
 import type { FormValues } from '../common/primitives';
-import type { QuerySpec } from '../common/query';
 import { normalizeSearchText } from '../common/search';
 import type { VersionContent } from '../definitions/schema';
 import { carryOverValues } from '../forms/carryOverValues';
@@ -16,14 +15,6 @@ export interface EarlierAnswers {
 interface Applicant extends Person {
   mobile: string | null;
   email?: string | null;
-}
-
-export function createRecentApplicationsQuery(uid: string): QuerySpec {
-  return {
-    collection: 'applications',
-    filters: [['applicantUid', '==', uid]],
-    orderBy: [['submittedAt', 'desc']],
-  };
 }
 
 export function hasSameName(first: Person, second: Person): boolean {
