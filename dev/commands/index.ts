@@ -1,4 +1,5 @@
 import type { Server } from '../../functions/src/core/context';
+import { deleteCollection } from './deleteCollection';
 import * as identityCommands from './identityCommands';
 import * as applicationCommands from './applicationCommands';
 import * as paymentCommands from './paymentCommands';
@@ -12,6 +13,7 @@ const COMMANDS = {
   ...paymentCommands,
   ...seedCommands,
   ...serverCommands,
+  deleteCollection,
 };
 
 export type Commands = {
