@@ -11,6 +11,7 @@ import {
   Timeline,
   type TimelineItem,
 } from '../../../components';
+import { useEarlierAnswers } from '../../../hooks/useEarlierAnswers';
 import { useFormat } from '../../../i18n';
 import { useWorkflowNames } from '../tracking/useWorkflowNames';
 
@@ -24,11 +25,15 @@ export function ServiceGuide({ tenantId, serviceVersion }: Props) {
   const { t } = useTranslation('catalogue');
   const format = useFormat();
   const names = useWorkflowNames(tenantId);
+  const { filesByReuseKey } = useEarlierAnswers();
   const fileFields = serviceVersion.fields
     .flatMap(field => field.fields ?? field)
     .filter(field => field.type === 'file');
 
-  function renderBadge({ key, required }: FormField) {
+  function renderBadge({ key, required, reuseKey }: FormField) {
+    if (reuseKey && filesByReuseKey[reuseKey]) {
+      return <Badge tone="success" label={t('savedEarlier')} />;
+    }
     const canBeHidden = serviceVersion.rules.some(
       rule => rule.effect === 'hide' && rule.target === key,
     );

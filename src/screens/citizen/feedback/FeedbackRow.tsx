@@ -1,6 +1,7 @@
 import { acceptsFeedback, feedbackSchema, getFeedbackPath } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, StarRating, Text } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Stack, StarRating, Text } from '../../../components';
 import {
   useAppNavigation,
   useApplication,
@@ -25,7 +26,7 @@ export function FeedbackRow({ applicationId }: { applicationId: string }) {
   }
   return (
     <Card>
-      <Row gap="xs" isSpread isWrapping>
+      <Stack gap="xs" style={styles.content}>
         <Text variant="smallStrong">
           {t(feedback ? 'feedback.given' : 'feedback.question')}
         </Text>
@@ -39,7 +40,9 @@ export function FeedbackRow({ applicationId }: { applicationId: string }) {
             }
           />
         )}
-      </Row>
+      </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ content: { alignItems: 'center' } });

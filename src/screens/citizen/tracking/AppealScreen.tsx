@@ -96,7 +96,7 @@ function AppealForm({ application, serviceVersion }: LoadedApplication) {
     return (
       <Screen title={t('appeal.title')} onBack={navigation.goBack}>
         <EmptyState
-          icon="scale-outline"
+          icon="flag-outline"
           title={t('errors:appeal-not-allowed')}
         />
       </Screen>

@@ -53,7 +53,7 @@ export function ApplicationCard({ application }: Props) {
   const icon = servicesById.get(application.serviceId)?.icon ?? 'document-text';
   return (
     <ListCard
-      icon={application.kind === 'appeal' ? 'scale-outline' : `${icon}-outline`}
+      icon={application.kind === 'appeal' ? 'flag-outline' : `${icon}-outline`}
       tint={departmentsById.get(application.departmentId)?.tint}
       title={title}
       subtitle={application.beneficiary.name}

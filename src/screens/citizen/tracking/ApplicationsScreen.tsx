@@ -1,10 +1,4 @@
-import {
-  APPLICATION_GROUPS,
-  applicationSchema,
-  createApplicationGroupQuery,
-  searchApplications,
-  type ApplicationGroup,
-} from '@arzi/domain';
+import { APPLICATION_GROUPS, type ApplicationGroup } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,10 +10,12 @@ import {
   Tabs,
   type IconName,
 } from '../../../components';
-import { useAppNavigation, useLiveQuery, useSession } from '../../../hooks';
+import { useAppNavigation } from '../../../hooks';
 import { ResourceMarker } from '../../shared/status/ResourceMarker';
 import { StatusBanner } from '../../shared/status/StatusBanner';
+import { DraftCard } from '../apply/DraftCard';
 import { ApplicationCard } from './ApplicationCard';
+import { useApplicationList } from './useApplicationList';
 
 const EMPTY_ICONS: Record<ApplicationGroup, IconName> = {
   all: 'document-text-outline',
@@ -27,27 +23,6 @@ const EMPTY_ICONS: Record<ApplicationGroup, IconName> = {
   inProgress: 'hourglass-outline',
   finished: 'ribbon-outline',
 };
-
-/** Firestore cannot match part of a text, so a search loads the whole group. */
-function useApplicationList(group: ApplicationGroup, searchText: string) {
-  const spec = createApplicationGroupQuery(useSession().uid, group);
-  const pagedQuery = useLiveQuery(spec, applicationSchema);
-  const wholeQuery = useLiveQuery(
-    searchText !== '' && pagedQuery.hasMore ? spec : null,
-    applicationSchema,
-    { pageSize: Infinity },
-  );
-  const applications = wholeQuery.data ?? pagedQuery.data;
-  return {
-    resource: pagedQuery,
-    listProps: {
-      ...pagedQuery.listProps,
-      items: applications && searchApplications(applications, searchText),
-      isLoading: pagedQuery.isLoading || wholeQuery.isLoading,
-      errorMessage: pagedQuery.errorMessage ?? wholeQuery.errorMessage,
-    },
-  };
-}
 
 export function ApplicationsScreen() {
   const { t } = useTranslation(['tracking', 'common']);
@@ -120,10 +95,14 @@ export function ApplicationsScreen() {
       <List
         {...listProps}
         header={<ResourceMarker resource={resource} />}
-        renderItem={application => (
-          <ApplicationCard application={application} />
-        )}
-        getKey={application => application.id}
+        renderItem={item =>
+          'draft' in item ? (
+            <DraftCard draft={item.draft} />
+          ) : (
+            <ApplicationCard application={item.application} />
+          )
+        }
+        getKey={item => item.key}
         empty={renderEmptyState()}
       />
     </Screen>

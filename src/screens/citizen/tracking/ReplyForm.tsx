@@ -33,7 +33,7 @@ interface Props extends LoadedApplication {
 }
 
 export function ReplyForm({ input, ...loaded }: Props) {
-  const { t } = useTranslation('tracking');
+  const { t } = useTranslation(['tracking', 'common']);
   const navigation = useAppNavigation();
   const showToast = useToast();
   const device = useDevice();
@@ -119,6 +119,7 @@ export function ReplyForm({ input, ...loaded }: Props) {
       <TextField
         multiline
         label={t('reply.comment')}
+        hint={isReturn ? undefined : t('common:optional')}
         value={input.comment}
         maxLength={MAX_COMMENT_LENGTH}
         error={hasAttempted && isEmpty ? emptyError : undefined}

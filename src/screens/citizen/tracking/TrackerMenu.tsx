@@ -14,7 +14,7 @@ export function TrackerMenu({ application }: { application: Application }) {
     <MenuGroup>
       {linkedId && (
         <MenuRow
-          icon={appealOf ? 'document-text-outline' : 'scale-outline'}
+          icon={appealOf ? 'document-text-outline' : 'flag-outline'}
           label={t(appealOf ? 'appeal.viewOriginal' : 'appeal.viewAppeal')}
           onPress={() =>
             navigation.push('Tracker', { applicationId: linkedId })

@@ -52,7 +52,7 @@ function AppealNotice({ application, serviceVersion }: LoadedApplication) {
     right && (
       <Notice
         tone="attention"
-        icon="scale"
+        icon="flag"
         title={t('appeal.offer')}
         message={t('appeal.until', {
           date: format.calendarDate(right.lastDate),

@@ -6,17 +6,20 @@ import {
   type Action,
 } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Notice,
   Row,
   Skeleton,
+  Stack,
   Text,
   Timeline,
   type TimelineItem,
 } from '../../../components';
 import { useAppNavigation, useLiveQuery } from '../../../hooks';
 import { useFormat } from '../../../i18n';
+import { SPACING } from '../../../theme';
 import type { LoadedApplication } from './ApplicationLoader';
 import { joinDetails } from './joinDetails';
 import { useWorkflowNames } from './useWorkflowNames';
@@ -25,7 +28,7 @@ function ReceiptLink({ documentId }: { documentId: string }) {
   const { t } = useTranslation('tracking');
   const navigation = useAppNavigation();
   return (
-    <Row>
+    <Row style={styles.receipt}>
       <Button
         variant="link"
         icon="receipt-outline"
@@ -136,7 +139,7 @@ export function TrackerTimeline(props: LoadedApplication) {
     return <Skeleton count={2} />;
   }
   return (
-    <>
+    <Stack style={styles.timeline}>
       {history.errorMessage && (
         <Notice
           tone="error"
@@ -145,6 +148,12 @@ export function TrackerTimeline(props: LoadedApplication) {
         />
       )}
       <Timeline items={[...pastItems, ...openItems]} />
-    </>
+    </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes back the padding of the link's touch target.
+  receipt: { marginVertical: -SPACING.sm },
+  timeline: { paddingBottom: SPACING.md },
+});
