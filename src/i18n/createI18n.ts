@@ -1,4 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
 import type { Language } from '@arzi/domain';
 import { createInstance, type i18n } from 'i18next';
 import { NAMESPACES } from './namespaces';
