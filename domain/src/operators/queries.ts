@@ -6,14 +6,10 @@ import {
 import { normalizeSearchText } from '../common/search';
 import { normalizeDigits, parseMobileNumber } from '../forms';
 import type { ApplicationStatus } from '../model/application';
-import {
-  WITH_APPLICANT_STATUSES,
-  WITH_OFFICE_STATUSES,
-} from '../workflow/statuses';
+import { WITH_APPLICANT_STATUSES } from '../workflow/statuses';
 
 const STATUSES_BY_GROUP = {
   needsAction: WITH_APPLICANT_STATUSES,
-  withOffice: [...WITH_OFFICE_STATUSES, 'approved'],
   ready: ['delivered', 'rejected'],
 } satisfies Record<string, readonly ApplicationStatus[]>;
 export type OperatorGroup = keyof typeof STATUSES_BY_GROUP;

@@ -11,6 +11,7 @@ import {
   paiseSchema,
 } from '../common/primitives';
 import type { QuerySpec } from '../common/query';
+import { parseTypedNumber } from '../forms';
 import type { Application } from '../model/application';
 import { tenantIdSchema } from '../model/catalogue';
 import type { Payment } from './payment';
@@ -21,6 +22,14 @@ export const topUpAmountSchema = z
   .int()
   .min(MIN_TOP_UP_PAISE)
   .max(MAX_TOP_UP_PAISE);
+
+/** Reads rupees as people type them, and returns paise. Null when unreadable or out of range. */
+export function parseTopUpAmount(text: string): number | null {
+  const rupees = parseTypedNumber(text);
+  return rupees === null
+    ? null
+    : (topUpAmountSchema.safeParse(convertRupeesToPaise(rupees)).data ?? null);
+}
 
 /** `wallets/{uid}`: the sum of an operator's ledger. It exists from the first top-up. */
 export const walletSchema = z.object({

@@ -1,5 +1,11 @@
-import { idSchema, isDebitReversible, type Payment } from '@arzi/domain';
+import {
+  idSchema,
+  isDebitReversible,
+  type Application,
+  type Payment,
+} from '@arzi/domain';
 import { z } from 'zod';
+import { planApplicantAlert } from '../alerts/alertJobs';
 import type { ApplicationChange } from '../applications/applicationChange';
 import {
   createJobRequest,
@@ -18,16 +24,28 @@ export const reverseDebitJob = defineJobType(
 );
 
 /** The jobs that commit together with a new status of a fee payment. */
-export function planSettlementJobs(payment: Payment): JobRequest[] {
-  const { id: paymentId, tenantId } = payment;
-  return payment.status === 'refunding'
-    ? [
-        createJobRequest(refundPaymentJob, {
-          key: paymentId,
-          tenantId,
-          payload: { paymentId },
-        }),
-      ]
+export function planSettlementJobs(
+  payment: Payment,
+  application: Application,
+): JobRequest[] {
+  const { id: paymentId, tenantId, status, failureReason } = payment;
+  if (status === 'refunding') {
+    return [
+      createJobRequest(refundPaymentJob, {
+        key: paymentId,
+        tenantId,
+        payload: { paymentId },
+      }),
+    ];
+  }
+  // Whoever cancelled a payment already knows.
+  const needsFailureAlert =
+    status === 'failed' &&
+    failureReason !== 'cancelled' &&
+    application.status === 'awaiting_payment' &&
+    application.paymentId === paymentId;
+  return needsFailureAlert
+    ? [planApplicantAlert(application, 'paymentFailed', paymentId)]
     : [];
 }
 

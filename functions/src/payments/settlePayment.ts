@@ -34,7 +34,7 @@ async function settleFee(
       );
       if (payment !== previousPayment) {
         transaction.set(getPaymentReference(context, paymentId), payment);
-        planSettlementJobs(payment).forEach(job =>
+        planSettlementJobs(payment, state.application).forEach(job =>
           enqueueJob(context, transaction, job),
         );
       }

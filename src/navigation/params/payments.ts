@@ -1,7 +1,14 @@
+import type { RequestOf, startPaymentContract } from '@arzi/domain';
+
 export type PaymentParams = {
-  Payment: { applicationId: string };
-  Wallet: undefined;
+  Payment: {
+    applicationId: string;
+    /** Set by "Pay now": the request that waited while the phone was offline. */
+    queuedRequest?: RequestOf<typeof startPaymentContract>;
+  };
   OperatorHome: undefined;
-  OperatorApplications: undefined;
+  WalletStatement: undefined;
+  TopUp: undefined;
+  KioskCollection: undefined;
   ClaimApplication: undefined;
 };

@@ -1,0 +1,50 @@
+import type { Payment } from '@arzi/domain';
+import { useTranslation } from 'react-i18next';
+import { KeyValueList, ReferenceCard, useToast } from '../../../components';
+import { useDevice } from '../../../hooks';
+import { useFormat } from '../../../i18n';
+import { useGatewayName } from './useGatewayName';
+
+interface Props {
+  payment: Payment;
+  /** Rows that say what is paid for. */
+  subjectRows?: { label: string; value: string }[];
+}
+
+export function PaymentDetails({ payment, subjectRows = [] }: Props) {
+  const { t } = useTranslation(['payments', 'common']);
+  const format = useFormat();
+  const { sharing } = useDevice();
+  const showToast = useToast();
+  const gatewayName = useGatewayName(payment);
+  const isChallan = payment.gatewayKind === 'treasury';
+
+  function copyReference() {
+    sharing.copyText(payment.gatewayRef);
+    showToast(t('common:copied'));
+  }
+
+  return (
+    <ReferenceCard
+      label={t(isChallan ? 'details.challan' : 'details.reference')}
+      reference={payment.gatewayRef}
+      onCopy={copyReference}
+    >
+      <KeyValueList
+        rows={[
+          ...subjectRows,
+          { label: t('details.method'), value: gatewayName },
+          {
+            label: t('details.time'),
+            value: format.dateTime(payment.updatedAt),
+          },
+          {
+            label: t('details.amount'),
+            value: format.money(payment.amountPaise),
+            isTotal: true,
+          },
+        ]}
+      />
+    </ReferenceCard>
+  );
+}
