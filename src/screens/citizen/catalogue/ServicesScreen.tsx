@@ -11,6 +11,7 @@ import {
 import { useFormat } from '../../../i18n';
 import { ResourceMarker } from '../../shared/status/ResourceMarker';
 import { StatusBanner } from '../../shared/status/StatusBanner';
+import { OperatorShortcut } from '../operator/OperatorShortcut';
 import { ActionNeededNotice } from './ActionNeededNotice';
 import { DepartmentShortcuts } from './DepartmentShortcuts';
 import { ServiceCard } from './ServiceCard';
@@ -77,6 +78,7 @@ export function ServicesScreen() {
   const header = (
     <>
       <ResourceMarker resource={services} />
+      <OperatorShortcut />
       <ActionNeededNotice />
       <DepartmentShortcuts
         departments={departments}

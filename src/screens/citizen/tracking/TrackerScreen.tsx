@@ -6,6 +6,8 @@ import { ResourceMarker } from '../../shared/status/ResourceMarker';
 import { StatusBanner } from '../../shared/status/StatusBanner';
 import { AlertsButton } from '../alerts/AlertsButton';
 import { FeedbackRow } from '../feedback/FeedbackRow';
+import { CollectionCodeCard } from '../operator/CollectionCodeCard';
+import { RefundNotices } from '../payments/PaymentNotices';
 import { ApplicationLoader, type LoadedApplication } from './ApplicationLoader';
 import { OfficeMessage } from './OfficeMessage';
 import { TrackerHeadline } from './TrackerHeadline';
@@ -45,6 +47,8 @@ function Tracker({ resource, ...loaded }: Props) {
       <TrackerHeadline application={application} />
       <OfficeMessage {...loaded} />
       <TrackerNotices {...loaded} />
+      <CollectionCodeCard application={application} />
+      <RefundNotices application={application} />
       <SectionTitle title={t('progress')} />
       <TrackerTimeline {...loaded} />
       <FeedbackRow applicationId={application.id} />

@@ -2,6 +2,7 @@ import { canRevokeDocument } from '@arzi/domain';
 import { useSession } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
 import { DocumentView } from '../../shared/documents/DocumentView';
+import { OfficeHandover } from './OfficeHandover';
 import { RevokeButton } from './RevokeButton';
 
 export function DeskDocumentScreen({ route }: ScreenProps<'Document'>) {
@@ -10,13 +11,16 @@ export function DeskDocumentScreen({ route }: ScreenProps<'Document'>) {
     <DocumentView
       documentId={route.params.documentId}
       audience="staff"
-      renderExtras={document =>
-        staff &&
-        !document.revocation &&
-        canRevokeDocument(staff, document) && (
-          <RevokeButton documentId={document.id} />
-        )
-      }
+      renderExtras={document => (
+        <>
+          <OfficeHandover document={document} />
+          {staff &&
+            !document.revocation &&
+            canRevokeDocument(staff, document) && (
+              <RevokeButton documentId={document.id} />
+            )}
+        </>
+      )}
     />
   );
 }
