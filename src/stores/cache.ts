@@ -101,5 +101,10 @@ export function createCache(
     ]);
   }
 
-  return { peek, read, write };
+  async function remove(key: string) {
+    entriesInMemory.delete(key);
+    await storage.remove(getStorageKey(key));
+  }
+
+  return { peek, read, write, remove };
 }

@@ -66,7 +66,15 @@ export function createLiveStore<T>(source: LiveSource<T> | null) {
           store.setState({ error: new ArziError('offline', message) });
         }
       },
-      onError: error => store.setState({ isSynced: false, error }),
+      async onError(error) {
+        await cacheLoad;
+        store.setState({ isSynced: false, error });
+        // Access that has ended, as an operator's does at handover, must not live on in the cache.
+        if (error.code === 'permission-denied') {
+          store.setState({ data: undefined, savedAt: undefined });
+          cache.remove(cacheKey).catch(onCacheError);
+        }
+      },
     });
   }
 
