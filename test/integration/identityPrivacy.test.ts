@@ -1,3 +1,4 @@
+import { consoleLines } from '../support/recordConsole';
 import { ArziError, verifyIdentityContract } from '@arzi/domain';
 import { IDENTITY_RECORDS } from '../../dev/seed/identityRecords';
 import { createCitizen } from '../support/createCitizen';
@@ -32,9 +33,6 @@ test('neither a match nor a mismatch stores the full number', async () => {
 });
 
 test("a provider's error that quotes the number is logged without it", async () => {
-  const writeLog = jest
-    .spyOn(require('firebase-functions/logger'), 'warn')
-    .mockImplementation(() => {});
   jest
     .spyOn(server.providers.identity, 'match')
     .mockRejectedValue(
@@ -42,7 +40,7 @@ test("a provider's error that quotes the number is logged without it", async () 
     );
   await verify();
 
-  const log = JSON.stringify(writeLog.mock.calls);
+  const log = consoleLines.join('\n');
   expect(log).toContain('provider-unavailable');
   expect(log).not.toContain(identityNumber);
 });
