@@ -60,7 +60,7 @@ async function captureHolderScreens(context: ScenarioContext) {
   await page.getByRole('button', { name: income.applicationNumber }).click();
   await captureWhenShown(context, 'documents:savedOffline', 'document');
   await pressButton(context, 'documents:viewPdf');
-  await page.getByText(income.file.name).waitFor();
+  await page.locator('iframe').waitFor();
   await context.capture('file-viewer');
 
   await remoteCommands.callAs('mh-admin', revokeDocumentContract.name, {
@@ -68,7 +68,8 @@ async function captureHolderScreens(context: ScenarioContext) {
     reason: 'The field report was filed for another household.',
   });
   await pressButton(context, 'common:back');
-  await page.getByText('The field report was filed').waitFor();
+  await page.getByText('The field report was filed').hover();
+  await page.mouse.wheel(0, -1000);
   await context.capture('document-revoked');
 
   await pressButton(context, 'common:back');

@@ -3,16 +3,25 @@ import path from 'node:path';
 import { ArziError } from '@arzi/domain';
 import { definePublicRoute } from '../core/route';
 
-/** A browser downloads a script's font only when the page uses its characters. */
-const UNICODE_RANGES = {
-  latin: 'U+0000-00FF, U+2010-206F, U+2212',
-  devanagari: 'U+0900-097F, U+200C-200D, U+20B9',
-  tamil: 'U+0B82-0BFA, U+200C-200D',
-};
+/**
+ * A browser downloads a script's font only when the page uses its characters. The Indian
+ * scripts are served whole, because the published subset lacks conjuncts such as ष्ट्र.
+ */
+const SCRIPTS = [
+  { name: 'Latin', format: 'woff2', range: 'U+0000-00FF, U+2010-206F, U+2212' },
+  {
+    name: 'Devanagari',
+    format: 'ttf',
+    range: 'U+0900-097F, U+200C-200D, U+20B9',
+  },
+  { name: 'Tamil', format: 'ttf', range: 'U+0B82-0BFA, U+200C-200D' },
+];
+const WEIGHTS = { Regular: 400, SemiBold: 600 };
 
-const FONTS = Object.entries(UNICODE_RANGES).flatMap(([script, range]) =>
-  [400, 700].map(weight => ({
-    fileName: `${script}-${weight}.woff2`,
+const FONTS = SCRIPTS.flatMap(({ name, format, range }) =>
+  Object.entries(WEIGHTS).map(([style, weight]) => ({
+    fileName: `NotoSans${name}-${style}.${format}`,
+    format,
     weight,
     range,
   })),
@@ -40,9 +49,7 @@ export const fontRoute = definePublicRoute(
     const { assetsDirectory } = context.providers.documentEngine;
     response
       .set('Cache-Control', 'public, max-age=31536000, immutable')
-      .type('font/woff2')
-      .send(
-        await readFile(path.join(assetsDirectory, 'web-fonts', font.fileName)),
-      );
+      .type(`font/${font.format}`)
+      .send(await readFile(path.join(assetsDirectory, 'fonts', font.fileName)));
   },
 );

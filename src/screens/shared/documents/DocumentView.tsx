@@ -111,7 +111,10 @@ export function DocumentView({ documentId, audience, renderExtras }: Props) {
           icon="document-text-outline"
           label={t('viewPdf')}
           onPress={() =>
-            navigation.navigate('FileViewer', { file: document.file })
+            navigation.navigate('FileViewer', {
+              file: document.file,
+              title: format.localize(document.title),
+            })
           }
         />
       </MenuGroup>
