@@ -1,0 +1,93 @@
+import type { Service } from '@arzi/domain';
+import {
+  createStarterDefinition,
+  transferDefinition,
+} from '@arzi/domain/src/studio';
+import { z } from 'zod';
+import { useServices, useWorkspace } from '../app/contexts';
+import { deriveSlug } from '../editor/keys';
+import { getDefaultRole } from '../editor/options';
+import { Select, listRecordOptions } from '../forms/choiceInputs';
+import { FormDialog } from '../forms/FormDialog';
+import { TextInput } from '../forms/textInputs';
+import { listOwnDepartments } from './departments';
+import { useDraftCreation } from './useDraftCreation';
+
+const newServiceSchema = z.object({
+  name: z.string().trim().min(1).max(120),
+  departmentId: z.string().min(1),
+  sourceId: z.string().optional(),
+});
+type NewService = z.infer<typeof newServiceSchema>;
+
+export function NewServiceDialog({
+  services,
+  onClose,
+}: {
+  services: Service[];
+  onClose(): void;
+}) {
+  const { catalogue } = useServices();
+  const workspace = useWorkspace();
+  const createDraft = useDraftCreation();
+  const departments = listOwnDepartments(workspace);
+  const initialValue: NewService = {
+    name: '',
+    departmentId: departments[0]?.id ?? '',
+  };
+
+  async function createService({ name, departmentId, sourceId }: NewService) {
+    const owner = { tenantId: workspace.tenant.id, departmentId };
+    const identity = {
+      name: { en: name.trim() },
+      slug: deriveSlug(
+        name,
+        services.map(service => service.slug),
+        'service',
+      ),
+    };
+    const source = services.find(({ id }) => id === sourceId);
+    const definition = source
+      ? transferDefinition(await catalogue.readCurrentDefinition(source), owner)
+      : createStarterDefinition(
+          { ...owner, ...identity },
+          getDefaultRole(workspace.tenant),
+        );
+    await createDraft({
+      ...definition,
+      service: { ...definition.service, ...identity },
+    });
+  }
+
+  return (
+    <FormDialog
+      title="New service"
+      submitLabel="Create draft"
+      initialValue={initialValue}
+      schema={newServiceSchema}
+      onSubmit={createService}
+      onClose={onClose}
+    >
+      {form => (
+        <>
+          <TextInput
+            binding={form.select('name')}
+            label="Name"
+            hint="In English, such as “Market stall permit”."
+          />
+          <Select
+            binding={form.select('departmentId')}
+            label="Department"
+            options={listRecordOptions(departments)}
+          />
+          <Select
+            binding={form.select('sourceId')}
+            label="Start from"
+            options={listRecordOptions(services)}
+            emptyLabel="A blank service"
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,6 @@
+@import './fonts.css';
+@import './base.css';
+@import './layout.css';
+@import './controls.css';
+@import './content.css';
+@import './editor.css';
