@@ -1,18 +1,12 @@
 import { FUNCTIONS_REGION, systemClock } from '@arzi/domain';
-import { connectAuthEmulator, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import type { Persistence } from 'firebase/auth';
 import type { AppDependencies } from '../../src/app/dependencies';
 import type { Device } from '../../src/device/types';
 import { createFirebaseClient } from '../../src/services/firebaseClient';
 import { createPushGateway } from '../../src/services/pushGateway';
-import {
-  getFunctionUrl,
-  LOOPBACK_HOST,
-  PROJECT_ID,
-  type Ports,
-} from '../emulators/settings';
+import { getFunctionUrl, PROJECT_ID, type Ports } from '../emulators/settings';
 import { createFakePush } from '../FakePush';
+import { connectEmulators } from './connectEmulators';
 
 interface Options {
   appName: string;
@@ -34,11 +28,7 @@ export function createDevDependencies({
     region: FUNCTIONS_REGION,
     persistence,
   });
-  connectAuthEmulator(client.auth, `http://${LOOPBACK_HOST}:${ports.auth}`, {
-    disableWarnings: true,
-  });
-  connectFirestoreEmulator(client.firestore, LOOPBACK_HOST, ports.firestore);
-  connectFunctionsEmulator(client.functions, LOOPBACK_HOST, ports.functions);
+  connectEmulators(client, ports);
   return {
     ...client,
     webUrl: getFunctionUrl(ports, 'web'),

@@ -15,6 +15,7 @@ import { operatorsFeature } from './operators';
 import { paymentsFeature } from './payments';
 import { publishingFeature } from './publishing';
 import { staffFeature } from './staff';
+import { studioFeature } from './studio';
 import { walletFeature } from './wallet';
 
 const FEATURES: Feature[] = [
@@ -31,6 +32,7 @@ const FEATURES: Feature[] = [
   feedbackFeature,
   dashboardFeature,
   publishingFeature,
+  studioFeature,
   documentsFeature,
   filesFeature,
 ];
