@@ -5,6 +5,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { STUDIO_DIRECTORY } from '../../functions/src/studio/siteFiles';
 import { PORTS } from './ports';
 import { LOOPBACK_HOST, PROJECT_ID } from './settings';
 
@@ -25,7 +26,8 @@ function createConfig(functionsDirectory: string) {
   const listenOn = (port: number) => ({ host: LOOPBACK_HOST, port });
   return {
     firestore: { rules: 'firestore.rules', indexes: 'firestore.indexes.json' },
-    functions: { source: functionsDirectory },
+    // Studio's files are read on each request, so a new build needs no reload of the functions.
+    functions: { source: functionsDirectory, ignore: [STUDIO_DIRECTORY] },
     emulators: {
       auth: listenOn(PORTS.auth),
       firestore: {
