@@ -49,19 +49,6 @@ export function ReasonFields({ action, input, serviceVersion, fields }: Props) {
           </Stack>
         </Field>
       )}
-      <TextField
-        multiline
-        label={t(`decision.reason.${action}`)}
-        hint={t(
-          action === 'sendBack' ? 'decision.internal' : 'decision.public',
-        )}
-        maxLength={MAX_COMMENT_LENGTH}
-        value={input.comment}
-        onChangeText={input.changeComment}
-        error={
-          input.isCommentMissing ? t('errors:comment-required') : undefined
-        }
-      />
       {action === 'return' && (
         <Field label={t('decision.flag')} hint={t('decision.flagHint')}>
           <ChipRow>
@@ -80,6 +67,19 @@ export function ReasonFields({ action, input, serviceVersion, fields }: Props) {
           </ChipRow>
         </Field>
       )}
+      <TextField
+        multiline
+        label={t(`decision.reason.${action}`)}
+        hint={t(
+          action === 'sendBack' ? 'decision.internal' : 'decision.public',
+        )}
+        maxLength={MAX_COMMENT_LENGTH}
+        value={input.comment}
+        onChangeText={input.changeComment}
+        error={
+          input.isCommentMissing ? t('errors:comment-required') : undefined
+        }
+      />
     </Stack>
   );
 }

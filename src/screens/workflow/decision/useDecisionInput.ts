@@ -35,6 +35,7 @@ export function useDecisionInput(
       onCommentChange?.(text);
     },
     isCommentMissing: isCommentChecked && isCommentEmpty,
+    clearError: () => setIsCommentChecked(false),
     flaggedKeys,
     toggleFlaggedKey: (key: string) =>
       setFlaggedKeys(keys =>

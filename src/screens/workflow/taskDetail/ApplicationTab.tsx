@@ -21,11 +21,13 @@ export function ApplicationTab({ task, history }: Props) {
   const fileFields = serviceVersion.fields.filter(
     ({ type }) => type === 'file',
   );
-  const answeredSteps = listOrderedSteps(serviceVersion).filter(
-    step =>
-      step.id !== application.currentStepId &&
-      step.formFields.some(({ key }) => key in values),
-  );
+  const answeredSteps = listOrderedSteps(serviceVersion)
+    .filter(
+      step =>
+        step.id !== application.currentStepId &&
+        step.formFields.some(({ key }) => key in values),
+    )
+    .reverse();
   // A reply or a send-back says why the task is here again.
   const latestEntry = history.entries
     .filter(({ action }) => !['escalate', 'appeal'].includes(action.type))
@@ -43,11 +45,6 @@ export function ApplicationTab({ task, history }: Props) {
           />
         </Card>
       )}
-      <TaskFacts task={task} />
-      <FormAnswers
-        content={serviceVersion}
-        values={replaceValues(application.data, fileFields, {})}
-      />
       {answeredSteps.map(step => (
         <Card
           key={step.id}
@@ -59,6 +56,11 @@ export function ApplicationTab({ task, history }: Props) {
           <FieldAnswers fields={step.formFields} values={values} />
         </Card>
       ))}
+      <TaskFacts task={task} />
+      <FormAnswers
+        content={serviceVersion}
+        values={replaceValues(application.data, fileFields, {})}
+      />
     </>
   );
 }

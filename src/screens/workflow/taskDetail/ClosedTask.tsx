@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Button, Notice } from '../../../components';
 import { useAppNavigation } from '../../../hooks';
 import { useFormat } from '../../../i18n';
@@ -67,6 +68,7 @@ export function ClosedTask({ task, notices, onOpenNext }: Props) {
   const { t } = useTranslation('tasks');
   const navigation = useAppNavigation();
   const [tab, setTab] = useState<TaskTab>('application');
+  const scrollRef = useRef<ScrollView>(null);
   const documentId = task.application.documentIds.output;
 
   const footer = (documentId ?? task.nextTaskId) && (
@@ -96,6 +98,7 @@ export function ClosedTask({ task, notices, onOpenNext }: Props) {
           <AccessNotice task={task} />
         </>
       }
+      scrollRef={scrollRef}
       footer={footer}
     />
   );

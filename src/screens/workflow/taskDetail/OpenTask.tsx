@@ -5,13 +5,7 @@ import {
 } from '@arzi/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Screen,
-  SectionTitle,
-  Skeleton,
-  TextField,
-} from '../../../components';
+import { Button, SectionTitle, Skeleton, TextField } from '../../../components';
 import { FormFields } from '../../../components/form';
 import { useAccountStore } from '../../../hooks';
 import {
@@ -23,6 +17,7 @@ import type { ReasonedAction } from '../decision/ReasonFields';
 import { DecisionButtons } from './DecisionButtons';
 import { ReasonDialog } from './ReasonDialog';
 import { TaskLayout, type TaskTab } from './TaskLayout';
+import { TaskPlaceholder } from './TaskPlaceholder';
 import { useDecision, type DecisionCallbacks } from './useDecision';
 import type { LoadedTask } from './useTask';
 
@@ -46,6 +41,7 @@ function DecisionView({
 
   function startAction(action: OfficialAction) {
     if (action !== 'approve' && action !== 'forward') {
+      input.clearError();
       setDialogAction(action);
     } else if (!sendDecision(action) && tab !== 'application') {
       setTab('application');
@@ -115,7 +111,7 @@ function DecisionView({
 
 /** A task that this official can decide. The form mounts once the unsent draft has been read. */
 export function OpenTask(props: Props) {
-  const { id, currentStepId, beneficiary } = props.task.application;
+  const { id, currentStepId } = props.task.application;
   const { readDraft } = useAccountStore(getDecisionDrafts);
   const [draft, setDraft] = useState<DecisionDraft | null>();
 
@@ -124,9 +120,9 @@ export function OpenTask(props: Props) {
   }, [readDraft, id, currentStepId]);
 
   return draft === undefined ? (
-    <Screen background="muted" title={beneficiary.name}>
+    <TaskPlaceholder>
       <Skeleton />
-    </Screen>
+    </TaskPlaceholder>
   ) : (
     <DecisionView {...props} draft={draft} />
   );

@@ -1,14 +1,14 @@
 import type { TaskFilters } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen } from '../../../components';
+import { Notice } from '../../../components';
 import { useAppNavigation } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ResourceFallback } from '../../shared/status/ResourceFallback';
 import { ResourceMarker } from '../../shared/status/ResourceMarker';
-import { StatusBanner } from '../../shared/status/StatusBanner';
 import { ClosedTask } from './ClosedTask';
 import { OpenTask } from './OpenTask';
+import { TaskPlaceholder } from './TaskPlaceholder';
 import { useTask, type LoadedTask } from './useTask';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 function TaskDetail({ applicationId, filters }: Props) {
-  const { t } = useTranslation(['tasks', 'errors']);
+  const { t } = useTranslation('errors');
   const navigation = useAppNavigation();
   const live = useTask(applicationId, filters);
   // The screen ignores live updates while it sends a decision, since they are its own result.
@@ -27,14 +27,9 @@ function TaskDetail({ applicationId, filters }: Props) {
 
   if (!task) {
     return (
-      <Screen
-        background="muted"
-        title={t('detail.title')}
-        onBack={navigation.goBack}
-        banner={<StatusBanner />}
-      >
+      <TaskPlaceholder>
         <ResourceFallback resource={live.blockingResource} />
-      </Screen>
+      </TaskPlaceholder>
     );
   }
 
@@ -59,7 +54,7 @@ function TaskDetail({ applicationId, filters }: Props) {
     <>
       <ResourceMarker resource={live.resource} />
       {application.revision !== (openedRevision ?? application.revision) && (
-        <Notice tone="error" message={t('errors:revision-conflict')} />
+        <Notice tone="error" message={t('revision-conflict')} />
       )}
     </>
   );

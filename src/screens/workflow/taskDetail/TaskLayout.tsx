@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { Row, Screen, StatusBadge, Tabs, Text } from '../../../components';
@@ -21,7 +21,7 @@ interface Props extends PropsWithChildren {
   onSelectTab(tab: TaskTab): void;
   notices: ReactNode;
   footer: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 /** The header and tabs of a task. `children` end the Application tab. */
@@ -76,7 +76,10 @@ export function TaskLayout({
           { key: 'history', label: t('tab.history') },
         ]}
         selectedKey={tab}
-        onSelect={onSelectTab}
+        onSelect={key => {
+          screenProps.scrollRef.current?.scrollTo({ y: 0, animated: false });
+          onSelectTab(key);
+        }}
       />
     </View>
   );
