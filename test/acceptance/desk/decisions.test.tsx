@@ -47,7 +47,7 @@ test('shows the missing official field when forwarding from another tab', async 
   );
   await press('History', 'tab');
   await press('Forward');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Fill this in/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a number/);
 });
 
 test('keeps unsent typing across a restart', async () => {
