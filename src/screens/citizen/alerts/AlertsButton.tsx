@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components';
+import { SystemTheme } from '../../../components/basics/SystemTheme';
 import {
   useSubscription,
   type AlertTarget,
@@ -20,7 +21,9 @@ export function AlertsButton(target: AlertTarget) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ChannelSheet target={target} onClose={() => setIsOpen(false)} />
+        <SystemTheme>
+          <ChannelSheet target={target} onClose={() => setIsOpen(false)} />
+        </SystemTheme>
       )}
     </>
   );

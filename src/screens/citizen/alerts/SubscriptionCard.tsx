@@ -27,7 +27,7 @@ export function SubscriptionCard({ subscription, onPress }: Props) {
       subtitle={channelNames.join(' · ') || t('subscriptions.inboxOnly')}
       caption={
         application
-          ? `${application.beneficiary.name} · ${application.number}`
+          ? `${application.beneficiary.name}\n${application.number}`
           : undefined
       }
       icon={`${service?.icon ?? 'document-text'}-outline`}
