@@ -35,8 +35,5 @@ export function createDefinitionDraftsQuery(
 }
 
 export function createServiceVersionsQuery(serviceId: string): QuerySpec {
-  return {
-    collection: `services/${serviceId}/versions`,
-    orderBy: [['version', 'desc']],
-  };
+  return { collection: `services/${serviceId}/versions` };
 }

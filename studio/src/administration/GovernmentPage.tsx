@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useWorkspace } from '../app/contexts';
 import { Button } from '../components/Button';
+import { FactList } from '../components/FactList';
 import { LANGUAGE_LABELS, formatText } from '../components/format';
 import { Page } from '../components/Page';
 import { MultipleChoice, listOptions } from '../forms/choiceInputs';
@@ -51,14 +52,7 @@ export function GovernmentPage() {
         </Button>
       }
     >
-      <dl className="facts">
-        {Object.entries(facts).map(([term, value]) => (
-          <div key={term}>
-            <dt>{term}</dt>
-            <dd>{value}</dd>
-          </div>
-        ))}
-      </dl>
+      <FactList facts={facts} />
       {isEditing && (
         <FormDialog
           title="Edit government"

@@ -20,7 +20,7 @@ import { TextInput } from '../forms/textInputs';
 import { RecordsPage } from './RecordsPage';
 import { TranslatedInputs, requiredTextSchema } from './TranslatedInputs';
 
-type Editable<Member> = Omit<Member, 'formatVersion' | 'id' | 'tenantId'>;
+type Editable<Stored> = Omit<Stored, 'formatVersion' | 'id' | 'tenantId'>;
 interface Member {
   slug: string;
   name: LocalizedText;

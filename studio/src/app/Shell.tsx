@@ -54,9 +54,9 @@ export function Shell() {
   }, [editorStores]);
 
   function signOut() {
-    // eslint-disable-next-line no-alert -- the same kind of prompt that closing the tab shows
     if (
       !hasUnsavedWork(editorStores) ||
+      // eslint-disable-next-line no-alert -- the same kind of prompt that closing the tab shows
       confirm('A draft has changes that are not saved. Sign out and lose them?')
     ) {
       void auth.signOut();

@@ -6,18 +6,24 @@ import {
 import { z } from 'zod';
 import { useServices, useWorkspace } from '../app/contexts';
 import { deriveSlug } from '../editor/keys';
-import { getDefaultRole } from '../editor/options';
+import { RoleSelect } from '../editor/inputs/RoleSelect';
 import { Select, listRecordOptions } from '../forms/choiceInputs';
 import { FormDialog } from '../forms/FormDialog';
 import { TextInput } from '../forms/textInputs';
 import { listOwnDepartments } from './departments';
 import { useDraftCreation } from './useDraftCreation';
 
-const newServiceSchema = z.object({
-  name: z.string().trim().min(1).max(120),
-  departmentId: z.string().min(1),
-  sourceId: z.string().optional(),
-});
+const newServiceSchema = z
+  .object({
+    name: z.string().trim().min(1).max(120),
+    departmentId: z.string().min(1),
+    sourceId: z.string().optional(),
+    role: z.string(),
+  })
+  .refine(({ sourceId, role }) => sourceId !== undefined || role !== '', {
+    path: ['role'],
+    message: 'Choose who approves or rejects.',
+  });
 type NewService = z.infer<typeof newServiceSchema>;
 
 export function NewServiceDialog({
@@ -33,10 +39,16 @@ export function NewServiceDialog({
   const departments = listOwnDepartments(workspace);
   const initialValue: NewService = {
     name: '',
-    departmentId: departments[0]?.id ?? '',
+    departmentId: departments.length > 1 ? '' : (departments[0]?.id ?? ''),
+    role: '',
   };
 
-  async function createService({ name, departmentId, sourceId }: NewService) {
+  async function createService({
+    name,
+    departmentId,
+    sourceId,
+    role,
+  }: NewService) {
     const owner = { tenantId: workspace.tenant.id, departmentId };
     const identity = {
       name: { en: name.trim() },
@@ -49,10 +61,7 @@ export function NewServiceDialog({
     const source = services.find(({ id }) => id === sourceId);
     const definition = source
       ? transferDefinition(await catalogue.readCurrentDefinition(source), owner)
-      : createStarterDefinition(
-          { ...owner, ...identity },
-          getDefaultRole(workspace.tenant),
-        );
+      : createStarterDefinition({ ...owner, ...identity }, role);
     await createDraft({
       ...definition,
       service: { ...definition.service, ...identity },
@@ -86,6 +95,13 @@ export function NewServiceDialog({
             options={listRecordOptions(services)}
             emptyLabel="A blank service"
           />
+          {form.value.sourceId === undefined && (
+            <RoleSelect
+              binding={form.select('role')}
+              label="Decided by"
+              hint="You can add more steps later."
+            />
+          )}
         </>
       )}
     </FormDialog>

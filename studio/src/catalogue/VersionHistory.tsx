@@ -42,7 +42,9 @@ export function VersionHistory({ service }: { service: Service }) {
       <Resource resource={versions}>
         {items => (
           <Table
-            items={items}
+            items={items.toSorted(
+              (first, second) => second.version - first.version,
+            )}
             getKey={({ version }) => version}
             columns={{
               Version: ({ version }) => (

@@ -98,9 +98,9 @@ export function EditorPage({
     );
   }
 
-  async function reloadDraft() {
-    store.getState().discard();
-    await resource.mutate(undefined, { populateCache: true });
+  function reloadDraft() {
+    editorStores.delete(draftId);
+    return resource.mutate();
   }
   return (
     <Editor {...{ draft, store, tabId, problemPath }} onReload={reloadDraft} />

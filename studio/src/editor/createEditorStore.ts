@@ -19,8 +19,6 @@ interface EditorState {
   save(): Promise<void>;
   /** Resolves a conflict in favour of this tab. */
   overwrite(): Promise<void>;
-  /** Drops unsaved changes, before the draft is reloaded or deleted. */
-  discard(): void;
 }
 
 /** Resolves to the new revision. */
@@ -109,10 +107,6 @@ export function createEditorStore(
         expectedRevision = null;
         set({ saveStatus: 'saving' });
         return save();
-      },
-      discard() {
-        saveLater.cancel();
-        set({ saveStatus: 'saved', saveError: null });
       },
     };
   });

@@ -1,5 +1,6 @@
 import { serviceDefinitionSchema, type ServiceDefinition } from '@arzi/domain';
 import { validateServiceDefinition } from '@arzi/domain/src/authoring';
+import { get } from 'es-toolkit/compat';
 import { describeIssue } from '../forms/describeIssue';
 import type { Problem } from '../forms/problems';
 import type { Workspace } from '../services/catalogueService';
@@ -24,9 +25,13 @@ export function listProblems(
       message,
     }));
   }
-  return validateServiceDefinition(definition, {
+  const problems = validateServiceDefinition(definition, {
     departmentIds: listIds(departments),
     officeIds: listIds(offices),
     endpointIds: listIds(endpoints),
   });
+  return problems.map(({ path, message }) => ({
+    path,
+    message: get(definition, path) === '' ? 'Fill this in.' : message,
+  }));
 }

@@ -51,6 +51,7 @@ const ITEM_NOUNS: Record<string, string> = {
 
 const PROPERTY_NAMES: Record<string, string> = {
   when: 'Condition',
+  target: 'Field, step or amount',
   slug: 'Web address',
   slaDays: 'Days to decide',
   outputTemplate: 'Text',

@@ -8,6 +8,22 @@ export const MODE_OPTIONS = listOptions<Mode>({
   office: 'At the office',
 });
 
+export const ACTOR_LABELS: Record<WorkflowStep['actor'], string> = {
+  official: 'An official',
+  citizen: 'The applicant',
+  automatic: 'Automatic',
+  webService: 'A web service',
+};
+
+export function describeActor(
+  { actor, role }: WorkflowStep,
+  tenant: Tenant,
+): string {
+  return actor === 'official'
+    ? formatText(tenant.roleNames[role]) || role
+    : ACTOR_LABELS[actor];
+}
+
 export function getFieldName(field: FormField): string {
   return formatText(field.label) || field.key;
 }

@@ -68,7 +68,7 @@ summary,
   filter: brightness(0.94);
 }
 
-:disabled,
+button:disabled,
 .icon-button[aria-disabled='true'] {
   opacity: 0.5;
   cursor: default;
@@ -100,6 +100,10 @@ textarea {
   background: var(--surface);
 }
 
+select {
+  text-overflow: ellipsis;
+}
+
 textarea {
   min-height: 68px;
   field-sizing: content;
@@ -108,6 +112,13 @@ textarea {
 
 :is(input, select, textarea):focus-visible {
   outline-offset: -1px;
+}
+
+input:disabled,
+select:disabled {
+  border-color: var(--divider);
+  background: var(--tone-neutral-background);
+  opacity: 1;
 }
 
 ::placeholder {

@@ -14,16 +14,11 @@ import { LocalizedInput } from '../../forms/textInputs';
 import { FieldList } from '../fields/FieldList';
 import { ConditionInput } from '../inputs/ConditionInput';
 import { RoleSelect } from '../inputs/RoleSelect';
+import { ACTOR_LABELS } from '../options';
 import { WebServiceSettings } from './WebServiceSettings';
 
 type Decision = NonNullable<WorkflowStep['decisions']>[number];
 
-export const ACTOR_LABELS: Record<WorkflowStep['actor'], string> = {
-  official: 'An official',
-  citizen: 'The applicant',
-  automatic: 'Automatic',
-  webService: 'A web service',
-};
 const ACTION_LABELS: Record<OfficialAction, string> = {
   forward: 'Forward',
   sendBack: 'Send back a step',

@@ -17,6 +17,7 @@ import { ErrorNotice, Notice, Resource } from '../../components/states';
 import { showToast } from '../../components/Toast';
 import { useAction } from '../../components/useAction';
 import { formatPath, useProblems, type Problem } from '../../forms/problems';
+import { DefinitionSummary } from '../DefinitionSummary';
 import { useEditor } from '../editorContext';
 import { describeLocation, findTabId, getDraftLink } from '../locations';
 
@@ -125,6 +126,7 @@ function PublishForm({ service }: { service: Service | undefined }) {
       title="Ready to publish"
       description="A published version never changes. To correct it later, publish another."
     >
+      <DefinitionSummary />
       <Notice tone="success">No problems were found.</Notice>
       {missingCount > 0 && (
         <Notice tone="attention">

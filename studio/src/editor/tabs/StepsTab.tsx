@@ -13,11 +13,12 @@ import { useEditor } from '../editorContext';
 import { RoleSelect } from '../inputs/RoleSelect';
 import { createItemId } from '../keys';
 import {
+  describeActor,
   getDefaultRole,
   listAnswerOptions,
   listFieldOptions,
 } from '../options';
-import { ACTOR_LABELS, StepEditor } from '../steps/StepEditor';
+import { StepEditor } from '../steps/StepEditor';
 
 const DEFAULT_APPEAL_DAYS = 30;
 
@@ -107,7 +108,7 @@ export function StepsTab() {
       id: createItemId('step'),
       order: steps.value.length + 1,
       actor: 'official',
-      role: getDefaultRole(tenant),
+      role: steps.value.at(-1)?.role ?? getDefaultRole(tenant),
       departmentId: definition.value.service.departmentId,
       formFields: [],
     };
@@ -124,12 +125,9 @@ export function StepsTab() {
           noun="step"
           emptyText="With no steps, every application is approved at once, like a ticket."
           createItem={createStep}
-          describeItem={({ name, actor, role }) => ({
-            title: formatText(name),
-            summary:
-              actor === 'official'
-                ? formatText(tenant.roleNames[role]) || role
-                : ACTOR_LABELS[actor],
+          describeItem={step => ({
+            title: formatText(step.name),
+            summary: describeActor(step, tenant),
           })}
           onChange={items =>
             steps.update(() =>
