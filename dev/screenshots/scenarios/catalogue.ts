@@ -14,7 +14,7 @@ export const scenarios: Scenario[] = [
       const searchField = page.getByLabel(t('catalogue:searchServices'));
       await searchField.fill('दाखला');
       await capture('services-search');
-      await searchField.fill('passport');
+      await searchField.fill('spaceship');
       await page.getByText(t('catalogue:noMatches.title')).waitFor();
       await capture('services-no-matches');
 
