@@ -63,6 +63,13 @@ module.exports = {
         ],
       },
     },
+    {
+      // A table's cell renderers are called as functions, never mounted as components.
+      files: ['studio/**'],
+      rules: {
+        'react/no-unstable-nested-components': ['warn', { allowAsProps: true }],
+      },
+    },
     { files: ['test/**'], env: { jest: true, node: true } },
     restrictImports(
       ['index.*.js', 'functions/**', 'studio/**', 'src/services/**'],

@@ -126,7 +126,7 @@ it.each([
   ],
   [
     'unknown-field at reports.0.columns.0',
-    { reports: [{ id: 'r', name: {}, columns: ['x'] }] },
+    { reports: [{ id: 'r', name: { en: 'Report' }, columns: ['x'] }] },
   ],
   [
     'unknown-placeholder at outputTemplate',
@@ -163,4 +163,13 @@ it('reports several problems at once', () => {
       rules: [createRule('hide', 'name', 'b')],
     }),
   ).toHaveLength(2);
+});
+
+it('reports a section without a title', () => {
+  const definition = createDefinition();
+  definition.content.sections = [{ id: 'empty', title: {} }];
+
+  expect(validateServiceDefinition(definition)).toMatchObject([
+    { code: 'missing-text', path: ['content', 'sections', 0, 'title'] },
+  ]);
 });

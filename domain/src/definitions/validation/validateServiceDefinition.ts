@@ -1,6 +1,10 @@
-import { localizeText } from '../../common/language';
+import { localizeText, type LocalizedText } from '../../common/language';
 import { checkTemplates } from '../../templates/checkTemplates';
-import { convertZodIssues, type DefinitionProblem } from '../problems';
+import {
+  convertZodIssues,
+  type DefinitionProblem,
+  type ProblemPath,
+} from '../problems';
 import { serviceDefinitionSchema, type VersionContent } from '../schema';
 import { checkFieldReferences } from './checkFieldReferences';
 import { checkFields } from './checkFields';
@@ -19,6 +23,30 @@ const LISTS_WITH_IDS = [
   'eligibility',
 ] as const;
 
+function checkListTexts(
+  { sections = [], eligibility = [], reports = [] }: VersionContent,
+  report: ReportProblem,
+): void {
+  function checkText(text: LocalizedText, path: ProblemPath, message: string) {
+    if (localizeText(text, 'en').trim() === '') {
+      report('missing-text', path, message);
+    }
+  }
+  sections.forEach(({ title }, index) =>
+    checkText(title, ['sections', index, 'title'], 'The section has no title'),
+  );
+  eligibility.forEach(({ question }, index) =>
+    checkText(
+      question,
+      ['eligibility', index, 'question'],
+      'The question has no text',
+    ),
+  );
+  reports.forEach(({ name }, index) =>
+    checkText(name, ['reports', index, 'name'], 'The report has no name'),
+  );
+}
+
 function checkContent(content: VersionContent): DefinitionProblem[] {
   const problems: DefinitionProblem[] = [];
   const report: ReportProblem = (code, path, message) => {
@@ -33,6 +61,7 @@ function checkContent(content: VersionContent): DefinitionProblem[] {
       report,
     );
   }
+  checkListTexts(content, report);
   checkFields(content, report);
   checkFieldReferences(content, report);
   checkRules(content, report);
