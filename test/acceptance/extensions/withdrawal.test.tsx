@@ -29,7 +29,8 @@ it('warns that a paid fee is not refunded', async () => {
   });
   await openTracker(id);
   await press('Withdraw application');
-  expect(await screen.findByText(/does not refund the fee/)).toBeVisible();
+  // The dialog fades in on the native driver, so its opacity stays 0 under Jest.
+  expect(await screen.findByText(/does not refund the fee/)).toBeOnTheScreen();
 });
 
 it('offers no withdrawal after a decision', async () => {
