@@ -207,6 +207,15 @@ service cloud.firestore {
       allow read: if isDepartmentAdmin(resource.data.departmentId);
     }
 
+    match /exports/{exportId} {
+      allow read: if hasRole('admin') && resource.data.departmentIds.hasAny(getStaff().adminDepartmentIds);
+
+      match /parts/{partNumber} {
+        allow read: if hasRole('admin')
+          && isUser(get(/databases/$(database)/documents/exports/$(exportId)).data.requestedByUid);
+      }
+    }
+
     match /definitionDrafts/{draftId} {
       function isOwnedDraft(draft) {
         return isUser(draft.ownerUid) && isDesigner(draft.departmentId);

@@ -29,4 +29,5 @@ export * from './feedback';
 export * from './dashboard';
 export * from './administration';
 export * from './tasks';
+export * from './reports';
 export * from './drafts';

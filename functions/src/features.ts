@@ -7,6 +7,7 @@ import { dashboardFeature } from './dashboard';
 import { documentsFeature } from './documents';
 import { feedbackFeature } from './feedback';
 import { eSignFeature } from './esign';
+import { exportsFeature } from './exports';
 import { filesFeature } from './files';
 import { identityFeature } from './identity';
 import { runDueJobs } from './jobs/runJob';
@@ -14,6 +15,7 @@ import { publicPageRoute } from './publicPages';
 import { operatorsFeature } from './operators';
 import { paymentsFeature } from './payments';
 import { publishingFeature } from './publishing';
+import { reportsFeature } from './reports';
 import { staffFeature } from './staff';
 import { studioFeature } from './studio';
 import { walletFeature } from './wallet';
@@ -31,6 +33,8 @@ const FEATURES: Feature[] = [
   alertsFeature,
   feedbackFeature,
   dashboardFeature,
+  reportsFeature,
+  exportsFeature,
   publishingFeature,
   studioFeature,
   documentsFeature,

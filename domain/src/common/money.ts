@@ -12,6 +12,10 @@ export function convertRupeesToPaise(rupees: number): number {
   return Math.round(Number((rupees * PAISE_PER_RUPEE).toPrecision(15)));
 }
 
+export function convertPaiseToRupees(paise: number): number {
+  return paise / PAISE_PER_RUPEE;
+}
+
 /** Formats with Indian digit grouping: `1,20,000`. */
 export function formatNumber(value: number): string {
   return decimalFormat.format(value);
