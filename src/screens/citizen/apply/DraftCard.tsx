@@ -37,7 +37,8 @@ export function DraftCard({ draft, replacesScreen }: Props) {
   const format = useFormat();
   const navigation = useAppNavigation();
   const { discardDraft } = useDraftStore();
-  const service = useCatalogue().servicesById.get(draft.serviceId);
+  const { servicesById, departmentsById } = useCatalogue();
+  const service = servicesById.get(draft.serviceId);
   const version = useServiceVersion(draft.serviceId, draft.version).data;
   const [outboxItem] = useOutboxItems(draft.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -61,7 +62,8 @@ export function DraftCard({ draft, replacesScreen }: Props) {
   return (
     <View>
       <ListCard
-        icon="create"
+        icon={`${service?.icon ?? 'create'}-outline`}
+        tint={departmentsById.get(service?.departmentId ?? '')?.tint}
         title={title}
         subtitle={beneficiaryName ? String(beneficiaryName) : undefined}
         caption={draft.hasConflict ? t('conflict.title') : undefined}
