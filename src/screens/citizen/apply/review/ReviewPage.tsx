@@ -48,9 +48,12 @@ export function ReviewPage(props: Props) {
   const [isDeclared, setIsDeclared] = useState(false);
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
 
+  const visibleRefusal = submit.isBusy ? undefined : refusal;
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
-  }, [refusal]);
+    if (visibleRefusal) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [visibleRefusal]);
 
   const { normalizedValues, feePaise, errorsByKey } = evaluation;
   const beneficiary = getBeneficiary(
@@ -105,9 +108,7 @@ export function ReviewPage(props: Props) {
         </>
       }
     >
-      {refusal && !submit.isBusy && (
-        <RefusalNotice {...props} refusal={refusal} />
-      )}
+      {visibleRefusal && <RefusalNotice {...props} refusal={visibleRefusal} />}
       {needsSignature && !isOnline && (
         <Notice tone="attention" message={t('review.signOffline')} />
       )}

@@ -1,0 +1,105 @@
+import {
+  FORMAT_VERSION,
+  getDraftPath,
+  getServiceVersionPath,
+  localizeText,
+  serviceSchema,
+  serviceVersionSchema,
+  type RemoteDraft,
+} from '@arzi/domain';
+import { randomUUID } from 'node:crypto';
+import { remoteCommands } from '../commands/remoteCommands';
+import { createSampleValues } from '../seed/catalogue/sampleValues';
+import type { ScenarioContext } from './scenario';
+
+const SAMPLE_FILE = {
+  id: 'sample-file',
+  name: 'ration-card.pdf',
+  contentType: 'application/pdf',
+  size: 421_888,
+  sha256: 'a'.repeat(64),
+} as const;
+
+/** Drives the apply flow of one service as `uid`, whose drafts it first removes. */
+export async function createApplyDriver(
+  { page, t, language, open }: ScenarioContext,
+  serviceId: string,
+  uid = 'citizen2',
+) {
+  await remoteCommands.deleteCollection(`users/${uid}/drafts`);
+  const service = serviceSchema.parse(
+    await remoteCommands.readDocument(`services/${serviceId}`),
+  );
+  const version = serviceVersionSchema.parse(
+    await remoteCommands.readDocument(
+      getServiceVersionPath(serviceId, service.currentVersion),
+    ),
+  );
+  const values = createSampleValues(version, {
+    today: new Date().toISOString().slice(0, 10),
+    index: 0,
+    file: SAMPLE_FILE,
+  });
+
+  const getButton = (name: string) =>
+    page.getByRole('button', { name, exact: true }).last();
+  const getLabel = (key: string) =>
+    localizeText(
+      version.fields.find(field => field.key === key)?.label,
+      language,
+    );
+
+  return {
+    values,
+    getButton,
+    getLabel,
+    press: (key: string) => getButton(t(key)).click(),
+    waitForText: (key: string) => page.getByText(t(key)).last().waitFor(),
+    waitForPage: (number: number) =>
+      page
+        .getByText(
+          t('apply:form.progress', { number, total: version.sections?.length }),
+        )
+        .waitFor(),
+    async storeDraft(overrides: Partial<RemoteDraft> = {}) {
+      const draft: RemoteDraft = {
+        formatVersion: FORMAT_VERSION,
+        id: randomUUID(),
+        tenantId: service.tenantId,
+        serviceId,
+        version: version.version,
+        values,
+        fileIds: [],
+        mode: 'online',
+        walkIn: null,
+        deliveryMode: null,
+        eligibilityAnswers: {},
+        identity: null,
+        signature: null,
+        isEdited: true,
+        hasConflict: false,
+        updatedAt: new Date().toISOString(),
+        revision: 1,
+        writerId: 'screenshots',
+        ...overrides,
+      };
+      await remoteCommands.mergeDocument(getDraftPath(uid, draft.id), draft);
+    },
+    openApp: () => open({ variant: 'citizen', login: uid, tenant: 'mh' }),
+    async openDraft() {
+      await page
+        .getByRole('tab', { name: t('common:tabs.applications') })
+        .click();
+      await page
+        .getByText(t('apply:draft.state.draft'), { exact: true })
+        .click();
+    },
+    async pressApply() {
+      await page
+        .getByRole('button', { name: localizeText(service.name, language) })
+        .last()
+        .click();
+      await getButton(t('catalogue:apply')).click();
+    },
+  };
+}
