@@ -1,4 +1,4 @@
-import { publishServiceVersionContract } from '@arzi/domain';
+import { publishServiceVersionContract } from '@arzi/domain/src/authoring';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { remoteCommands } from '../../../dev/commands/remoteCommands';
