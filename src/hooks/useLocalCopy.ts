@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { getSavedPdfName } from '../stores/documentStore';
 import { useAppCore, useDevice, useServices } from './useAppCore';
 
-const TEMPORARY_PREFIX = 'viewer-';
+export const TEMPORARY_PREFIX = 'viewer-';
 
 /** Returns a function that gives a file's local name, downloading a temporary copy if there is none. */
 export function useLocalCopy() {

@@ -33,6 +33,8 @@ export const actionSchema = z.object({
   formatVersion: formatVersionSchema,
   id: idSchema,
   applicationId: idSchema,
+  /** Lets an export read the history of many applications in one query. */
+  serviceId: idSchema,
   /** Position in the history, from 1. */
   sequence: z.int().positive(),
   type: z.enum(ACTION_TYPES),
@@ -60,6 +62,7 @@ export const noteSchema = actionSchema
     formatVersion: true,
     id: true,
     applicationId: true,
+    serviceId: true,
     sequence: true,
     stepId: true,
     comment: true,

@@ -48,6 +48,7 @@ export function recordAction(
   const action: RecordedAction = {
     formatVersion: FORMAT_VERSION,
     applicationId: application.id,
+    serviceId: application.serviceId,
     sequence: application.actionCount + 1,
     type,
     stepId: application.currentStepId,

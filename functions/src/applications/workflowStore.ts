@@ -141,6 +141,7 @@ export function writeWorkflowChange(
         formatVersion,
         id,
         applicationId,
+        serviceId: action.serviceId,
         sequence,
         stepId,
         at,

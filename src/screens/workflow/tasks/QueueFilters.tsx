@@ -1,43 +1,9 @@
 import { AGE_BANDS, type TaskFilters } from '@arzi/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow, FilterChip, PickerSheet } from '../../../components';
+import { ChipRow } from '../../../components';
 import { useCatalogue, useSession } from '../../../hooks';
 import { useFormat } from '../../../i18n';
-
-interface FilterProps<Value> {
-  label: string;
-  options: { value: Value; label: string; description?: string }[];
-  value: Value | undefined;
-  onChange(value: Value | undefined): void;
-}
-
-function Filter<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: FilterProps<Value>) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <FilterChip
-        label={label}
-        value={options.find(option => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-        onClear={() => onChange(undefined)}
-      />
-      <PickerSheet
-        isVisible={isOpen}
-        title={label}
-        options={options}
-        selectedValue={value}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
-}
+import { OptionFilter } from '../OptionFilter';
 
 interface Props {
   filters: TaskFilters;
@@ -75,19 +41,19 @@ export function QueueFilters({ filters, onChange }: Props) {
 
   return (
     <ChipRow isScrollable>
-      <Filter
+      <OptionFilter
         label={t('filter.service')}
         options={serviceOptions}
         value={filters.serviceId}
         onChange={serviceId => onChange({ serviceId })}
       />
-      <Filter
+      <OptionFilter
         label={t('filter.age')}
         options={ageOptions}
         value={filters.ageBandId}
         onChange={ageBandId => onChange({ ageBandId })}
       />
-      <Filter
+      <OptionFilter
         label={t('filter.department')}
         options={departmentOptions}
         value={filters.departmentId}
