@@ -35,7 +35,7 @@ export async function payFromWallet(
     amountPaise: application.feePaise,
     gateway: WALLET_GATEWAY_ID,
     gatewayKind: 'wallet',
-    gatewayRef: paymentId,
+    gatewayRef: `WLT${paymentId.slice(0, 12).toUpperCase()}`,
     pageUrl: null,
     status: 'success',
     failureReason: null,
