@@ -1,16 +1,14 @@
 import { getTenantMemberId, type Service } from '@arzi/domain';
 import {
-  countAffectedDraftsContract,
   listMissingTranslations,
   publishServiceVersionContract,
 } from '@arzi/domain/src/authoring';
 import { useState } from 'react';
-import useSWR from 'swr';
 import { Link, useLocation } from 'wouter';
 import { useServices, useWorkspace } from '../../app/contexts';
 import { useTenantServices } from '../../catalogue/useTenantServices';
 import { Button } from '../../components/Button';
-import { formatCount, formatText } from '../../components/format';
+import { formatCount } from '../../components/format';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Page';
 import { ErrorNotice, Notice, Resource } from '../../components/states';
@@ -20,6 +18,7 @@ import { formatPath, useProblems, type Problem } from '../../forms/problems';
 import { DefinitionSummary } from '../DefinitionSummary';
 import { useEditor } from '../editorContext';
 import { describeLocation, findTabId, getDraftLink } from '../locations';
+import { OfficeNotice, ReplacementNotices } from '../publishNotices';
 
 const PUBLISH_ERRORS = {
   'definition-invalid':
@@ -55,47 +54,6 @@ function ProblemList({ problems }: { problems: Problem[] }) {
   );
 }
 
-function ReplacementNotices({ service }: { service: Service }) {
-  const { call } = useServices();
-  const { base } = useEditor().draft;
-  const affectedDrafts = useSWR(['affectedDrafts', service.id], () =>
-    call(countAffectedDraftsContract, { serviceId: service.id }),
-  );
-  return (
-    <>
-      {base === null && (
-        <Notice tone="attention">
-          “{formatText(service.name)}” already has this web address, so this
-          draft replaces it. To publish a separate service, change the address
-          under Details.
-        </Notice>
-      )}
-      {base !== null && base.version !== service.currentVersion && (
-        <Notice tone="attention">
-          Version {service.currentVersion} was published after this draft was
-          started. Its changes are not in this draft.
-        </Notice>
-      )}
-      {!service.active && (
-        <Notice tone="attention">
-          The service is deactivated, and stays so until you reactivate it.
-        </Notice>
-      )}
-      <Resource resource={affectedDrafts}>
-        {({ draftCount }) => (
-          <Notice tone={draftCount > 0 ? 'attention' : 'info'}>
-            <strong>
-              This affects {formatCount(draftCount, 'unsent draft')}.
-            </strong>{' '}
-            Applicants restart a draft on the new form, with the answers that
-            still fit. Submitted applications finish on their own version.
-          </Notice>
-        )}
-      </Resource>
-    </>
-  );
-}
-
 function PublishForm({ service }: { service: Service | undefined }) {
   const { call, drafts } = useServices();
   const { tenant } = useWorkspace();
@@ -128,6 +86,7 @@ function PublishForm({ service }: { service: Service | undefined }) {
     >
       <DefinitionSummary />
       <Notice tone="success">No problems were found.</Notice>
+      <OfficeNotice />
       {missingCount > 0 && (
         <Notice tone="attention">
           English will be shown in place of{' '}
