@@ -80,14 +80,16 @@ const createAcknowledgementBody: CreateBody = (source, texts) => {
 };
 
 const createReceiptBody: CreateBody = (source, texts) => {
-  const { feePaise, feeLines, paymentId, language } = source.application;
+  const { feePaise, feeLines, language } = source.application;
   return {
     paragraphs: [],
     callout: {
       label: texts.receipt.amount,
       value: formatPaise(feePaise),
       isCode: true,
-      note: paymentId && `${texts.receipt.reference}: ${paymentId}`,
+      note: source.paymentReference
+        ? `${texts.receipt.reference}: ${source.paymentReference}`
+        : null,
     },
     rows: [
       ...listApplicationRows(source, texts),

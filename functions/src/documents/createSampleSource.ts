@@ -80,7 +80,6 @@ export function createSampleSource(
       feePaise: 0,
       feeLines: [],
       paymentStatus: null,
-      paymentId: null,
       decision: null,
       appealOf: null,
       submittedOn: today,

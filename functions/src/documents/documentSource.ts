@@ -37,7 +37,6 @@ export interface DocumentSource {
     | 'feePaise'
     | 'feeLines'
     | 'paymentStatus'
-    | 'paymentId'
     | 'decision'
     | 'appealOf'
     | 'submittedOn'
@@ -46,6 +45,8 @@ export interface DocumentSource {
   /** The applicant's values and the officials'. */
   values: FormValues;
   claimCode: string | null;
+  /** On a receipt: the gateway's reference, which the payer's bank also shows. */
+  paymentReference?: string;
   /** The official who e-signed the approval. */
   eSignerName: string | null;
 }

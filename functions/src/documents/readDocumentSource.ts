@@ -11,6 +11,7 @@ import {
 import { deriveClaimCode } from '../applications/claimCode';
 import type { Context } from '../core/context';
 import { requireRecord } from '../core/records';
+import { readPayment } from '../payments/paymentStore';
 import type { IssueRequest } from './documentJobs';
 import type { DocumentSource } from './documentSource';
 
@@ -27,11 +28,11 @@ export async function readDocumentSource(
   { purpose, changedAt }: IssueRequest,
 ): Promise<DocumentSource> {
   const { application, serviceVersion, officialData } = state;
-  const { tenantId, departmentId, officeId, decision } = application;
+  const { tenantId, departmentId, officeId, decision, paymentId } = application;
   const kind = purpose === 'output' ? getOutputKind(state) : purpose;
   const signatureId = isEntitlement(kind) ? decision?.signatureId : null;
 
-  const [tenant, department, office, signature] = await Promise.all([
+  const [tenant, department, office, signature, payment] = await Promise.all([
     requireRecord(context, `tenants/${tenantId}`, tenantSchema),
     requireRecord(context, `departments/${departmentId}`, departmentSchema),
     officeId
@@ -40,6 +41,7 @@ export async function readDocumentSource(
     signatureId
       ? requireRecord(context, `signatures/${signatureId}`, signatureSchema)
       : null,
+    kind === 'receipt' && paymentId ? readPayment(context, paymentId) : null,
   ]);
   return {
     kind,
@@ -51,6 +53,7 @@ export async function readDocumentSource(
     application,
     values: { ...application.data, ...officialData },
     claimCode: deriveClaimCode(context, application),
+    paymentReference: payment?.gatewayRef,
     eSignerName: signature?.signerName ?? null,
   };
 }
