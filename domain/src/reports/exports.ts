@@ -138,3 +138,24 @@ export function createLinkedRecordsQuery(
     ],
   };
 }
+
+/** The history of the service's applications whose ids lie from `firstId` to `lastId`. */
+export function createHistoryRangeQuery(
+  collection: 'actions' | 'notes',
+  serviceId: string,
+  [firstId, lastId]: [string, string],
+): QuerySpec {
+  return {
+    collection,
+    isCollectionGroup: true,
+    filters: [
+      ['serviceId', '==', serviceId],
+      ['applicationId', '>=', firstId],
+      ['applicationId', '<=', lastId],
+    ],
+    orderBy: [
+      ['applicationId', 'asc'],
+      ['sequence', 'asc'],
+    ],
+  };
+}

@@ -1,5 +1,5 @@
 import {
-  createHistoryQuery,
+  createHistoryRangeQuery,
   createLinkedRecordsQuery,
   createServiceApplicationsQuery,
   fileManifestSchema,
@@ -8,8 +8,9 @@ import {
   type QuerySpec,
 } from '@arzi/domain';
 import type { DocumentData } from 'firebase-admin/firestore';
-import { buildQuery, listRecords } from '../core/records';
+import { buildQuery } from '../core/records';
 import { canReadInternalData } from '../reports/access';
+import { removeDuplicates } from '../reports/catalogue';
 import type { ApplicationRecord } from '../reports/readApplicationPage';
 import { readExportPage, type StepContext } from './stepContext';
 
@@ -28,60 +29,78 @@ async function listData(context: StepContext, spec: QuerySpec) {
   return docs.map(snapshot => snapshot.data());
 }
 
-async function readBatch(
+async function listLinkedData(
   context: StepContext,
-  batch: ApplicationRecord[],
+  collection: Parameters<typeof createLinkedRecordsQuery>[0],
+  applicationIds: string[],
+) {
+  const batches = Array.from(
+    { length: Math.ceil(applicationIds.length / BATCH_SIZE) },
+    (_, index) =>
+      applicationIds.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+  );
+  const results = await Promise.all(
+    batches.map(ids =>
+      listData(context, createLinkedRecordsQuery(collection, ids)),
+    ),
+  );
+  return results.flat();
+}
+
+/** `page` is sorted by id. */
+async function readCaseRecords(
+  context: StepContext,
+  serviceId: string,
+  page: ApplicationRecord[],
 ): Promise<CaseRecord[]> {
   const { firestore, dataExport } = context;
-  const ids = batch.map(({ application }) => application.id);
-  const [payments, documents, handovers, files, feedback, histories] =
-    await Promise.all([
-      listData(context, createLinkedRecordsQuery('payments', ids)),
-      listData(context, createLinkedRecordsQuery('documents', ids)),
-      listData(context, createLinkedRecordsQuery('handovers', ids)),
-      listRecords(
-        context,
-        createLinkedRecordsQuery('files', ids),
-        fileManifestSchema,
-      ),
-      firestore.getAll(...ids.map(id => firestore.doc(getFeedbackPath(id)))),
-      Promise.all(batch.map(readHistory)),
-    ]);
-
-  async function readHistory({ application }: ApplicationRecord) {
-    // The first action is the submission, which has no note.
-    const hasNotes =
-      application.actionCount > 1 &&
-      canReadInternalData(dataExport.requestedByUid, application);
-    const [actions, notes] = await Promise.all([
-      listData(context, createHistoryQuery(application.id, 'actions')),
-      hasNotes
-        ? listData(context, createHistoryQuery(application.id, 'notes'))
-        : [],
-    ]);
-    return { actions, notes };
+  const ids = page.map(({ application }) => application.id);
+  const [firstId, lastId] = [ids[0], ids.at(-1)];
+  if (firstId === undefined || lastId === undefined) {
+    return [];
   }
+  const listHistory = (collection: 'actions' | 'notes') =>
+    listData(
+      context,
+      createHistoryRangeQuery(collection, serviceId, [firstId, lastId]),
+    );
+  const [actions, notes, payments, documents, handovers, fileData, snapshots] =
+    await Promise.all([
+      listHistory('actions'),
+      listHistory('notes'),
+      listLinkedData(context, 'payments', ids),
+      listLinkedData(context, 'documents', ids),
+      listLinkedData(context, 'handovers', ids),
+      listLinkedData(context, 'files', ids),
+      firestore.getAll(...ids.map(id => firestore.doc(getFeedbackPath(id)))),
+    ]);
+  const feedback = snapshots.flatMap(snapshot => snapshot.data() ?? []);
+  // A reused annexure matches the query of each batch that references it.
+  const files = removeDuplicates(
+    fileData.map(data => fileManifestSchema.parse(data)),
+    file => file.id,
+  );
 
-  return batch.map((record, index) => {
+  return page.map(record => {
     const { application, officialValues } = record;
     const applicationId = application.id;
     const isOwn = (data: DocumentData) => data.applicationId === applicationId;
-    const ownFiles = files.filter(file =>
-      file.applicationIds.includes(applicationId),
-    );
     return {
       ...record,
-      files: ownFiles,
+      files: files.filter(file => file.applicationIds.includes(applicationId)),
       recordsByKind: {
         applications: [application],
         officialData: officialValues
           ? [{ applicationId, values: officialValues }]
           : [],
-        ...histories[index],
+        actions: actions.filter(isOwn),
+        notes: canReadInternalData(dataExport.requestedByUid, application)
+          ? notes.filter(isOwn)
+          : [],
         payments: payments.filter(isOwn),
         documents: documents.filter(isOwn),
         handovers: handovers.filter(isOwn),
-        feedback: feedback.flatMap(entry => entry.data() ?? []).filter(isOwn),
+        feedback: feedback.filter(isOwn),
       },
     };
   });
@@ -96,9 +115,7 @@ export async function* iterateCaseRecords(
   let { cursor } = context.dataExport;
   do {
     const page = await readExportPage(context, query, cursor);
-    for (let index = 0; index < page.length; index += BATCH_SIZE) {
-      yield* await readBatch(context, page.slice(index, index + BATCH_SIZE));
-    }
+    yield* await readCaseRecords(context, serviceId, page);
     cursor = page[context.limits.pageSize - 1]?.cursor ?? null;
   } while (cursor !== null);
 }
