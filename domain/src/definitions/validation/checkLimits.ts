@@ -1,4 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { exceedsDepth } from '../../common/nesting';
 import type { DefinitionProblem } from '../problems';
 
 /** As compact JSON. It fits one callable request and one Firestore document. */
@@ -13,16 +14,6 @@ const SIZE_PROBLEM: DefinitionProblem = {
   path: [],
   message: `The definition exceeds the size limit of ${MAX_DEFINITION_KIBIBYTES} KiB`,
 };
-
-function exceedsDepth(value: unknown, remainingDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) {
-    return false;
-  }
-  return (
-    remainingDepth === 0 ||
-    Object.values(value).some(child => exceedsDepth(child, remainingDepth - 1))
-  );
-}
 
 export function checkTextSize(text: string): DefinitionProblem[] {
   return text.length > MAX_FILE_LENGTH ? [SIZE_PROBLEM] : [];
