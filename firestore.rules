@@ -67,7 +67,7 @@ service cloud.firestore {
 
     function isValidPerson(person) {
       return person.get('name', '') is string && person.get('name', '').size() <= 120
-        && (person.get('dob', null) == null || person.dob.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
+        && (person.get('dob', null) == null || person.dob.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])'))
         && person.get('gender', null) in [null, 'female', 'male', 'transgender'];
     }
 
@@ -118,21 +118,39 @@ service cloud.firestore {
         && keepsIdentityHonest(request.resource.data);
 
       match /drafts/{draftId} {
+        // Submit checks the answers. This checks what the server's queries and the other phone's sync rely on.
+        function isValidDraft(draft) {
+          return draft.keys().hasOnly(['formatVersion', 'id', 'tenantId', 'serviceId', 'version', 'values', 'fileIds',
+              'mode', 'walkIn', 'deliveryMode', 'eligibilityAnswers', 'identity', 'signature', 'isEdited', 'hasConflict',
+              'updatedAt', 'revision', 'writerId'])
+            && draft.formatVersion == 1 && draft.id == draftId
+            && draft.serviceId is string && draft.version is int && draft.revision is int
+            && draft['values'] is map
+            && draft.fileIds is list && draft.fileIds.size() <= 200;
+        }
+
         allow read, delete: if isUser(uid);
-        allow create, update: if isUser(uid)
-          && !request.resource.data.keys().hasAny(['identityVerified', 'signed', 'status', 'feePaise']);
+        allow create, update: if isUser(uid) && isValidDraft(request.resource.data);
       }
 
       match /beneficiaries/{beneficiaryId} {
+        function isValidBeneficiary(beneficiary) {
+          return beneficiary.keys().hasOnly(['formatVersion', 'id', 'name', 'dob', 'gender'])
+            && beneficiary.formatVersion == 1 && beneficiary.id == beneficiaryId
+            && beneficiary.name != '' && isValidPerson(beneficiary);
+        }
+
         allow read, delete: if isUser(uid);
-        allow create, update: if isUser(uid) && isValidPerson(request.resource.data);
+        allow create, update: if isUser(uid) && isValidBeneficiary(request.resource.data);
       }
 
       match /subscriptions/{subscriptionId} {
         function isValidSubscription(subscription) {
-          return subscription.uid == uid
+          return subscription.keys().hasOnly(['formatVersion', 'id', 'uid', 'targetType', 'targetId', 'targetName', 'channels'])
+            && subscription.formatVersion == 1 && subscription.id == subscriptionId && subscription.uid == uid
+            && subscription.targetName is string && subscription.targetName.size() <= 1000
             && subscriptionId == subscription.targetType + '_' + subscription.targetId
-            && subscription.channels.hasOnly(['push', 'sms', 'email'])
+            && subscription.channels.hasOnly(['push', 'sms', 'email']) && subscription.channels.size() <= 3
             && (subscription.targetType == 'service'
               || (subscription.targetType == 'application' && isApplicantSide(getApplication(subscription.targetId))));
         }
@@ -193,14 +211,6 @@ service cloud.firestore {
 
     match /feedback/{applicationId} {
       allow get: if canReadApplication(getApplication(applicationId));
-    }
-
-    match /identityChecks/{checkId} {
-      allow get: if isUser(resource.data.uid);
-    }
-
-    match /signatures/{signatureId} {
-      allow get: if isUser(resource.data.uid);
     }
 
     match /dailyTotals/{totalsId} {

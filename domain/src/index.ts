@@ -4,6 +4,7 @@ export * from './common/errors';
 export * from './common/hash';
 export * from './common/language';
 export * from './common/money';
+export * from './common/nesting';
 export * from './common/primitives';
 export * from './common/query';
 export * from './common/search';

@@ -10,6 +10,7 @@ import { useClock } from '../../../hooks';
 
 export const DOCUMENT_STATUS_ICONS: Record<DocumentStatus, IconName> = {
   valid: 'shield-checkmark',
+  upcoming: 'calendar',
   expired: 'time',
   revoked: 'ban',
   redeemed: 'ticket',
