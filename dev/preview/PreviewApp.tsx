@@ -7,6 +7,7 @@ import { applyStartOptions } from '../app/applyStartOptions';
 import { createDevDependencies } from '../app/createDevDependencies';
 import { createBrowserDevice } from '../device/createBrowserDevice';
 import { PORTS } from '../emulators/ports';
+import { applyDeviceFault } from './applyDeviceFault';
 import type { PreviewOptions } from './previewOptions';
 
 const APPS = { citizen: CitizenApp, workflow: WorkflowApp };
@@ -17,7 +18,10 @@ let dependenciesPromise: Promise<AppDependencies> | undefined;
 async function prepareDependencies(options: PreviewOptions) {
   const dependencies = createDevDependencies({
     appName: options.variant,
-    device: createBrowserDevice(options.variant),
+    device: applyDeviceFault(
+      createBrowserDevice(options.variant),
+      options.fault,
+    ),
     ports: PORTS,
     persistence: browserLocalPersistence,
   });

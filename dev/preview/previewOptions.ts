@@ -1,5 +1,7 @@
 export type Variant = 'citizen' | 'workflow';
 
+const DEVICE_FAULTS = ['permissions-denied', 'scanner-crash'] as const;
+
 /** The preview page's query parameters. */
 export interface PreviewOptions {
   variant: Variant;
@@ -8,6 +10,7 @@ export interface PreviewOptions {
   /** A tenant id; omit to start at the instance picker. */
   tenant?: string;
   language?: string;
+  fault?: (typeof DEVICE_FAULTS)[number];
 }
 
 export function parsePreviewOptions(search: string): PreviewOptions {
@@ -17,6 +20,7 @@ export function parsePreviewOptions(search: string): PreviewOptions {
     login: parameters.get('login') ?? undefined,
     tenant: parameters.get('tenant') ?? undefined,
     language: parameters.get('language') ?? undefined,
+    fault: DEVICE_FAULTS.find(fault => fault === parameters.get('fault')),
   };
 }
 

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { seedEmulators } from '../seed/seedEmulators';
 import { runWithEmulators } from '../emulators/startEmulators';
-import { startPreview } from '../preview/startPreview';
+import { startBundledPreview } from '../preview/startPreview';
 import {
   ALL_DISPLAYS,
   DEFAULT_DISPLAY,
@@ -14,12 +14,11 @@ import {
 import { launchChromium } from './launchChromium';
 import { loadScenarios } from './loadScenarios';
 import { runScenario } from './runScenario';
-import type { Scenario } from './scenario';
+import type { ScenarioFile } from './scenario';
 import { writeContactSheets } from './writeContactSheets';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'sheets');
-const SEED_APPLICATION_COUNT = 60;
 
 function parseCommandLine() {
   const { values, positionals } = parseArgs({
@@ -30,31 +29,42 @@ function parseCommandLine() {
     },
   });
   return {
-    filter: positionals[0] ?? '',
+    filters: positionals.length > 0 ? positionals : [''],
     language: languageSchema.parse(values.language),
     displays: values['all-variants'] ? ALL_DISPLAYS : [DEFAULT_DISPLAY],
   };
 }
 
+/** Seeds the emulators for each file, so that no file depends on another's data. */
 async function runScenarios(
   browser: Browser,
-  scenarios: Scenario[],
+  scenarioFiles: ScenarioFile[],
   language: Language,
   displays: DisplayVariant[],
 ) {
   const captures: { filePath: string; display: DisplayVariant }[] = [];
-  for (const scenario of scenarios) {
-    try {
-      await runScenario(browser, scenario, {
-        language,
-        displays,
-        outputDirectory: OUTPUT_DIRECTORY,
-        onCapture: (filePath, display) => captures.push({ filePath, display }),
-      });
-      console.log(`PASS ${scenario.name}`);
-    } catch (error) {
-      console.error(`FAIL ${scenario.name}`, error);
-      process.exitCode = 1;
+  for (const { scenarios, seedApplicationCount } of scenarioFiles) {
+    let isSeeded = false;
+    for (const scenario of scenarios) {
+      if (!isSeeded) {
+        await seedEmulators(seedApplicationCount);
+        isSeeded = true;
+      }
+      try {
+        await runScenario(browser, scenario, {
+          language,
+          displays,
+          outputDirectory: OUTPUT_DIRECTORY,
+          onCapture: (filePath, display) =>
+            captures.push({ filePath, display }),
+        });
+        console.log(`PASS ${scenario.name}`);
+      } catch (error) {
+        console.error(`FAIL ${scenario.name}`, error);
+        process.exitCode = 1;
+        // The scenario may have stopped with an outage or the clock still set.
+        isSeeded = false;
+      }
     }
   }
 
@@ -69,21 +79,20 @@ async function runScenarios(
 }
 
 async function captureScreenshots() {
-  const { filter, language, displays } = parseCommandLine();
-  const scenarios = await loadScenarios(filter);
+  const { filters, language, displays } = parseCommandLine();
+  const scenarioFiles = await loadScenarios(filters);
   await rm(path.join(OUTPUT_DIRECTORY, 'failures'), {
     recursive: true,
     force: true,
   });
   await mkdir(SHEET_DIRECTORY, { recursive: true });
 
-  const preview = await startPreview();
+  const preview = await startBundledPreview();
   try {
     const browser = await launchChromium();
-    await runWithEmulators(async () => {
-      await seedEmulators(SEED_APPLICATION_COUNT);
-      await runScenarios(browser, scenarios, language, displays);
-    }).finally(() => browser.close());
+    await runWithEmulators(() =>
+      runScenarios(browser, scenarioFiles, language, displays),
+    ).finally(() => browser.close());
   } finally {
     await preview.stop();
   }

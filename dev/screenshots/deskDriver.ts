@@ -1,5 +1,6 @@
 import { remoteCommands } from '../commands/remoteCommands';
 import type { ScenarioContext } from './scenario';
+import { createScreenDriver } from './screenDriver';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -23,24 +24,16 @@ export function createTask(
   });
 }
 
-/** Finds Arzi Desk's controls by translation key, on the topmost screen. */
-export function createDeskDriver({ open, page, t }: ScenarioContext) {
-  const getButton = (key: string, values?: Record<string, unknown>) =>
-    page.getByRole('button', { name: t(key, values), exact: true }).last();
-  const getText = (key: string) =>
-    page.getByText(t(key), { exact: true }).last();
-
+export function createDeskDriver(context: ScenarioContext) {
+  const { open, page } = context;
+  const driver = createScreenDriver(context);
   return {
-    getButton,
-    getText,
-    press: (key: string, values?: Record<string, unknown>) =>
-      getButton(key, values).click(),
-    waitForText: (key: string) => getText(key).waitFor(),
+    ...driver,
     openQueue: (role: string) =>
       open({ variant: 'workflow', login: `mh-${role}`, tenant: 'mh' }),
     async openTask(name: string) {
       await page.getByRole('button', { name }).first().click();
-      await getText('tasks:facts.due').waitFor();
+      await driver.waitForText('tasks:facts.due');
     },
   };
 }

@@ -12,8 +12,6 @@ import {
 import type { Scenario } from './scenario';
 
 const ACTION_TIMEOUT_MS = 45_000;
-// The first load waits for Vite to bundle the dependencies.
-const NAVIGATION_TIMEOUT_MS = 180_000;
 const MAX_FRAME_COUNT = 8;
 
 export interface RunSettings {
@@ -51,7 +49,6 @@ export async function runScenario(
     timezoneId: 'Asia/Kolkata',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   const pageErrors: Error[] = [];
   page.on('pageerror', error => pageErrors.push(error));
   const i18n = createI18n(language);

@@ -15,8 +15,14 @@ export interface ScenarioContext {
   capture: (name: string) => Promise<void>;
 }
 
-/** Each file in `scenarios/` exports `scenarios: Scenario[]`. */
 export interface Scenario {
   name: string;
   run: (context: ScenarioContext) => Promise<void>;
+}
+
+/** The exports of a file in `scenarios/`. */
+export interface ScenarioFile {
+  scenarios: Scenario[];
+  /** The number of sample applications to seed for the file. Omitted, it is 60. */
+  seedApplicationCount: number;
 }

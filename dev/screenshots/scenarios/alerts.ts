@@ -2,6 +2,7 @@ import { remoteCommands } from '../../commands/remoteCommands';
 import type { Variant } from '../../preview/previewOptions';
 import { openAppLink } from '../openAppLink';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { createScreenDriver } from '../screenDriver';
 
 const DAY_MS = 24 * 60 * 60_000;
 /** A login that no other scenario applies with, so its inbox starts empty. */
@@ -16,13 +17,6 @@ async function openAlerts(
   await page.getByRole('tab', { name: t('common:tabs.alerts') }).click();
 }
 
-function press({ page, t }: ScenarioContext, key: string) {
-  return page
-    .getByRole('button', { name: t(key), exact: true })
-    .last()
-    .click();
-}
-
 function submitBirth(childName: string, ageDays: number) {
   return remoteCommands.createApplication({
     serviceId: 'mh-birth',
@@ -32,10 +26,13 @@ function submitBirth(childName: string, ageDays: number) {
   });
 }
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'alerts-inbox',
     async run(context) {
+      const app = createScreenDriver(context);
       const { page, t, capture } = context;
       await openAlerts(context, 'citizen', LOGIN);
       await page.getByText(t('alerts:empty.title')).waitFor();
@@ -44,7 +41,7 @@ export const scenarios: Scenario[] = [
       await submitBirth('Ira Kulkarni', 3);
       const { id } = await submitBirth('Aarav Kulkarni', 1);
       await page.getByText(t('alerts:unreadCount', { total: 2 })).waitFor();
-      await press(context, 'alerts:markAllRead');
+      await app.press('alerts:markAllRead');
       await page
         .getByText(t('alerts:unread'), { exact: true })
         .first()
@@ -64,9 +61,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'alerts-subscriptions',
     async run(context) {
+      const app = createScreenDriver(context);
       const { page, t, capture } = context;
       await openAlerts(context, 'citizen', LOGIN);
-      await press(context, 'alerts:subscriptions.title');
+      await app.press('alerts:subscriptions.title');
       await page.getByText(t('alerts:subscriptions.emptyTitle')).waitFor();
       await capture('subscriptions-empty');
 
@@ -76,7 +74,7 @@ export const scenarios: Scenario[] = [
         ['services/mh-income', 'alerts:bell.subscribe'],
       ] as const) {
         await openAppLink(context, linkPath, LOGIN);
-        await press(context, bellKey);
+        await app.press(bellKey);
         const smsSwitch = { name: t('alerts:channel.sms'), exact: true };
         await page.getByRole('switch', smsSwitch).click();
         await page
@@ -86,7 +84,7 @@ export const scenarios: Scenario[] = [
       }
 
       await openAlerts(context, 'citizen', LOGIN);
-      await press(context, 'alerts:subscriptions.title');
+      await app.press('alerts:subscriptions.title');
       await page
         .getByText(/Meera Kulkarni\s+MH-/)
         .last()

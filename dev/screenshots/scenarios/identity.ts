@@ -5,7 +5,7 @@ import type { Scenario, ScenarioContext } from '../scenario';
 
 const WRONG_NUMBER = '5678 5678 5670';
 
-/** Other scenarios share the login, so each of these leaves it as it was seeded. */
+/** The scenarios of this file share the login. */
 async function resetIdentity() {
   await remoteCommands.mergeDocument('users/citizen', {
     identityVerified: false,
@@ -14,7 +14,6 @@ async function resetIdentity() {
     formatVersion: 1,
     attempts: [],
   });
-  await remoteCommands.setOutage('identity', false);
 }
 
 async function openIdentityCheck({ open, page, t }: ScenarioContext) {
@@ -41,6 +40,8 @@ async function submitNumber(
   await page.getByText(expectedText).last().waitFor();
 }
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'identity-matched',
@@ -62,7 +63,6 @@ export const scenarios: Scenario[] = [
       await remoteCommands.setOutage('identity', false);
       await submitNumber(context, identityNumber, t('identity:matched.title'));
       await capture('identity-matched');
-      await resetIdentity();
     },
   },
   {
@@ -85,7 +85,20 @@ export const scenarios: Scenario[] = [
       await capture('identity-mismatch');
       await submitNumber(context, WRONG_NUMBER, t('identity:blocked.title'));
       await capture('identity-blocked');
-      await resetIdentity();
+    },
+  },
+  {
+    name: 'identity-incomplete-profile',
+    async run(context) {
+      const { t, capture } = context;
+      await remoteCommands.mergeDocument('users/citizen', {
+        dob: null,
+        gender: null,
+      });
+      await openIdentityCheck(context);
+      await capture('identity-incomplete-profile');
+      await submitNumber(context, '', t('identity:fields.dobError'));
+      await capture('identity-incomplete-profile-errors');
     },
   },
   {

@@ -3,6 +3,8 @@ import { createFailedLookup } from '../../seed/createFailedLookup';
 import type { Scenario } from '../scenario';
 import { createDeskDriver, createTask } from '../deskDriver';
 
+export const seedApplicationCount = 12;
+
 export const scenarios: Scenario[] = [
   {
     name: 'task-queue',
@@ -13,18 +15,15 @@ export const scenarios: Scenario[] = [
       await createTask('income', 'सुनीता पवार', 16, 'decision');
       await createTask('income', 'Imran Shaikh', 15, 'decision');
       await desk.openQueue('tehsildar');
-      await desk.waitForText('tasks:oldestFirst');
-      await capture('task-queue');
+      await desk.captureOnText('tasks:oldestFirst', 'task-queue');
       await desk.press('tasks:filter.age');
       await page.getByRole('radio').first().waitFor();
       await capture('task-queue-filter');
       await page.getByRole('radio').nth(2).click();
-      await desk.waitForText('tasks:oldestFirst');
-      await capture('task-queue-filtered');
+      await desk.captureOnText('tasks:oldestFirst', 'task-queue-filtered');
       await desk.press('common:search');
       await page.getByRole('searchbox').fill('imran');
-      await desk.waitForText('tasks:search.matches');
-      await capture('task-queue-search');
+      await desk.captureOnText('tasks:search.matches', 'task-queue-search');
       await page.getByRole('searchbox').fill('0000012');
       await page.getByText(t('tasks:empty.noMatches')).waitFor();
       await capture('task-queue-no-matches');
@@ -35,8 +34,7 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const desk = createDeskDriver(context);
       await desk.openQueue('gateKeeper');
-      await desk.waitForText('tasks:empty.title');
-      await context.capture('task-queue-empty');
+      await desk.captureOnText('tasks:empty.title', 'task-queue-empty');
     },
   },
   {
@@ -55,12 +53,13 @@ export const scenarios: Scenario[] = [
         .last()
         .click();
       await capture('task-documents');
+      await desk.waitForPdf(() => page.getByText('.pdf').last().click());
+      await capture('task-annexure');
+      await desk.press('common:back');
       await page.getByRole('tab', { name: t('tasks:tab.history') }).click();
-      await desk.waitForText('tasks:history.submit');
-      await capture('task-history');
+      await desk.captureOnText('tasks:history.submit', 'task-history');
       await desk.press('tasks:action.return');
-      await desk.waitForText('tasks:decision.flag');
-      await capture('task-return');
+      await desk.captureOnText('tasks:decision.flag', 'task-return');
       await desk.press('common:close');
       await desk.press('tasks:action.reject');
       await desk.press('tasks:confirm.reject');
@@ -71,8 +70,7 @@ export const scenarios: Scenario[] = [
         .last()
         .click();
       await desk.press('tasks:action.sendBack');
-      await desk.waitForText('tasks:decision.sendBackTo');
-      await capture('task-send-back');
+      await desk.captureOnText('tasks:decision.sendBackTo', 'task-send-back');
     },
   },
   {
@@ -99,8 +97,7 @@ export const scenarios: Scenario[] = [
       });
       await desk.openQueue('clerk');
       await desk.openTask('Farida Khan');
-      await desk.waitForText('tasks:history.before');
-      await context.capture('task-reply');
+      await desk.captureOnText('tasks:history.before', 'task-reply');
       await desk.press('tasks:actionAndNext.forward');
       await context.page.getByRole('alert').last().waitFor();
       await context.capture('task-form-error');
@@ -124,8 +121,7 @@ export const scenarios: Scenario[] = [
         .getByRole('heading', { name: 'Aarav Naik' })
         .waitFor({ state: 'hidden' });
       await desk.press('common:back');
-      await desk.waitForText('tasks:queued.title');
-      await context.capture('task-queue-offline');
+      await desk.captureOnText('tasks:queued.title', 'task-queue-offline');
     },
   },
   {

@@ -2,6 +2,8 @@ import { remoteCommands } from '../../commands/remoteCommands';
 import { createDeskDriver, createTask } from '../deskDriver';
 import type { Scenario } from '../scenario';
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'task-bulk',
@@ -28,6 +30,9 @@ export const scenarios: Scenario[] = [
         .nth(1)
         .fill('Checked at the village camp.');
       await capture('bulk-action');
+      await desk.press('common:back');
+      await desk.captureOnText('common:leave.title', 'bulk-leave');
+      await desk.press('common:cancel');
       await desk.press('bulk:action.forward', { taskCount: 3 });
       await desk.getButton('bulk:confirm').waitFor();
       await capture('bulk-confirmation');
