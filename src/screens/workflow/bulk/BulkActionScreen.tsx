@@ -5,6 +5,7 @@ import {
 } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import {
   Button,
   ConfirmDialog,
@@ -17,6 +18,7 @@ import { FormFields } from '../../../components/form';
 import { useAppNavigation, useApplicationVersion } from '../../../hooks';
 import type { TaskParams } from '../../../navigation/params/tasks';
 import type { ScreenProps } from '../../../navigation/stack';
+import { LeaveConfirmation } from '../../shared/LeaveConfirmation';
 import { ActionError } from '../../shared/signIn/ActionError';
 import { ResourceFallback } from '../../shared/status/ResourceFallback';
 import { StatusBanner } from '../../shared/status/StatusBanner';
@@ -46,6 +48,9 @@ function BulkActionForm({
   const input = useDecisionInput(firstTask, earlierInput?.comment);
   const { sending, eSignModal } = useBulkDecision(tasks, serviceVersion);
   const [isConfirming, setIsConfirming] = useState(false);
+
+  const isFormEdited = useStore(form.store, state => state.isEdited);
+  const hasInput = isFormEdited || input.comment !== '';
 
   const wording = getWording(action, application);
   const label = t(`action.${wording}`, { taskCount: tasks.length });
@@ -129,6 +134,7 @@ function BulkActionForm({
         onConfirm={sendDecision}
         onCancel={() => setIsConfirming(false)}
       />
+      <LeaveConfirmation hasUnsavedInput={hasInput && !sending.isBusy} />
       {eSignModal}
     </Screen>
   );

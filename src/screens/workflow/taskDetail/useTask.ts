@@ -22,7 +22,7 @@ import type { Task } from '../decision/useStepForm';
 
 const WHOLE_LIST = { pageSize: Infinity };
 
-export type TaskAccess = 'open' | 'queued' | 'conflictOfInterest' | 'readOnly';
+type TaskAccess = 'open' | 'queued' | 'conflictOfInterest' | 'readOnly';
 
 export interface LoadedTask extends Task {
   access: TaskAccess;
