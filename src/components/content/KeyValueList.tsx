@@ -4,7 +4,7 @@ import { SPACING } from '../../theme';
 import { Text } from '../basics/Text';
 import { Divider, Stack } from '../basics/layout';
 
-export interface KeyValueRow {
+interface KeyValueRow {
   label: string;
   value: ReactNode;
   isTotal?: boolean;

@@ -12,10 +12,8 @@ interface Props extends PropsWithChildren {
   caption?: string;
   icon?: IconName;
   tint?: Tint;
-  leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   isHighlighted?: boolean;
 }
 
@@ -25,7 +23,6 @@ export function ListCard({
   caption,
   icon,
   tint = 'amber',
-  leading,
   trailing,
   children,
   ...cardProps
@@ -34,7 +31,7 @@ export function ListCard({
   return (
     <Card {...cardProps}>
       <Row>
-        {icon ? <TintedIcon icon={icon} tint={tint} /> : leading}
+        {icon && <TintedIcon icon={icon} tint={tint} />}
         <CardText title={title} subtitle={subtitle} caption={caption} />
         {trailing}
         {hasChevron && (

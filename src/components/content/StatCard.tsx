@@ -11,7 +11,6 @@ interface Props {
   icon?: IconName;
   tint?: Tint;
   caption?: string;
-  onPress?: () => void;
 }
 
 export function StatCard({
@@ -20,10 +19,9 @@ export function StatCard({
   icon,
   tint = 'amber',
   caption,
-  onPress,
 }: Props) {
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card style={styles.card}>
       {icon && <TintedIcon icon={icon} tint={tint} size={36} />}
       <View>
         <Text variant="title">{value}</Text>

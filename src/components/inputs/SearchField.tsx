@@ -16,10 +16,9 @@ export interface SearchFieldProps {
   onChangeText: (text: string) => void;
   placeholder: string;
   autoFocus?: boolean;
-  onSubmit?: () => void;
 }
 
-export function SearchField({ onSubmit, ...inputProps }: SearchFieldProps) {
+export function SearchField(inputProps: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -35,7 +34,6 @@ export function SearchField({ onSubmit, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        onSubmitEditing={() => onSubmit?.()}
         placeholderTextColor={colors.placeholder}
         style={[inputStyles.text, { fontFamily, fontSize }]}
       />

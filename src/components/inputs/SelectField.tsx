@@ -1,5 +1,4 @@
-import type { Ref } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 import { Icon, type IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
@@ -12,7 +11,6 @@ interface Props extends FieldProps {
   placeholder?: string;
   icon?: IconName;
   onPress: () => void;
-  ref?: Ref<View>;
 }
 
 /** Looks like an input; `onPress` opens the sheet or picker that sets `value`. */
@@ -24,13 +22,11 @@ export function SelectField({
   placeholder,
   icon = 'chevron-down',
   onPress,
-  ref,
 }: Props) {
   const inputStyles = useInputStyles();
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
-        ref={ref}
         aria-label={label}
         aria-valuetext={value}
         accessibilityHint={error ?? hint}

@@ -16,7 +16,6 @@ interface Props {
   type?: SelectionType;
   isSelected: boolean;
   onPress: () => void;
-  onLongPress?: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;
   isDisabled?: boolean;
@@ -26,7 +25,6 @@ export function SelectableCard({
   type = 'radio',
   isSelected,
   onPress,
-  onLongPress,
   leading,
   trailing,
   isDisabled,
@@ -45,7 +43,6 @@ export function SelectableCard({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={[
         styles.card,
         isSelected && styles.selected,

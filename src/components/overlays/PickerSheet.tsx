@@ -9,7 +9,7 @@ import { Sheet } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 7;
 
-export interface PickerOption<Value> {
+interface PickerOption<Value> {
   value: Value;
   label: string;
   description?: string;

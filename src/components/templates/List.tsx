@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme';
@@ -24,7 +24,6 @@ interface Props<Item> {
   isRefreshing?: boolean;
   onEndReached?: () => void;
   isLoadingMore?: boolean;
-  listRef?: Ref<FlatList<Item>>;
 }
 
 export function List<Item>({
@@ -41,7 +40,6 @@ export function List<Item>({
   isRefreshing = false,
   onEndReached,
   isLoadingMore,
-  listRef,
 }: Props<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -78,7 +76,6 @@ export function List<Item>({
 
   return (
     <FlatList
-      ref={listRef}
       data={items}
       keyExtractor={item => getKey(item)}
       renderItem={renderRow}

@@ -9,10 +9,10 @@ import { TabBarItem } from './TabBarItem';
 interface Props extends BottomTabBarProps {
   /** The filled icon of each route, by route name. */
   icons: Record<string, IconName>;
-  /** Adds the raised QR button in the middle. */
-  onScan?: () => void;
+  onScan: () => void;
 }
 
+/** The raised QR button is in the middle of an even number of tabs, and after an odd number. */
 export function TabBar({
   state,
   descriptors,
@@ -52,7 +52,16 @@ export function TabBar({
   });
   const focusedRoute = state.routes[state.index];
   const focusedOptions = focusedRoute && descriptors[focusedRoute.key]?.options;
-  const middleIndex = Math.ceil(tabs.length / 2);
+  const middleIndex = tabs.length / 2;
+  const scanButton = (
+    <Touchable
+      aria-label={t('tabs.scan')}
+      onPress={() => onScan()}
+      style={styles.scanButton}
+    >
+      <Icon name="qr-code" size={26} color="onAccent" />
+    </Touchable>
+  );
 
   return (
     <Animated.View
@@ -64,20 +73,17 @@ export function TabBar({
         focusedOptions?.tabBarStyle,
       ]}
     >
-      {onScan ? (
+      {Number.isInteger(middleIndex) ? (
         <>
           <View style={styles.group}>{tabs.slice(0, middleIndex)}</View>
-          <Touchable
-            aria-label={t('tabs.scan')}
-            onPress={() => onScan()}
-            style={styles.scanButton}
-          >
-            <Icon name="qr-code" size={26} color="onAccent" />
-          </Touchable>
+          {scanButton}
           <View style={styles.group}>{tabs.slice(middleIndex)}</View>
         </>
       ) : (
-        tabs
+        <>
+          <View style={styles.group}>{tabs}</View>
+          <View style={styles.trailing}>{scanButton}</View>
+        </>
       )}
     </Animated.View>
   );
@@ -92,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   group: { flex: 1, flexDirection: 'row' },
+  trailing: { paddingLeft: SPACING.sm, paddingRight: SPACING.md },
   scanButton: {
     width: 60,
     height: 60,
