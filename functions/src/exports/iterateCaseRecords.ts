@@ -22,6 +22,7 @@ export interface CaseRecord extends ApplicationRecord {
   recordsByKind: Record<string, DocumentData[]>;
   /** Annexures, including those that a reply replaced, and issued PDFs. */
   files: FileManifest[];
+  isLastInPage: boolean;
 }
 
 async function listData(context: StepContext, spec: QuerySpec) {
@@ -87,6 +88,7 @@ async function readCaseRecords(
     const isOwn = (data: DocumentData) => data.applicationId === applicationId;
     return {
       ...record,
+      isLastInPage: applicationId === lastId,
       files: files.filter(file => file.applicationIds.includes(applicationId)),
       recordsByKind: {
         applications: [application],

@@ -13,7 +13,7 @@ import type { PartStore } from './createPartStore';
 
 export interface StepLimits {
   pageSize: number;
-  /** A step starts no further application after this long. */
+  /** After this long, a step ends at its next checkpoint. */
   maxDurationMs: number;
   /** A part's content before compression. */
   maxContentBytes: number;

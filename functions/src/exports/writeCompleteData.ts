@@ -157,7 +157,9 @@ export async function writeCompleteData(
     });
     await appendFiles(context, buffer, record);
     readCount += 1;
-    if (context.isPastDeadline()) {
+    // The page's records are already in memory, so only files can take much longer.
+    const canStop = record.files.length > 0 || record.isLastInPage;
+    if (canStop && context.isPastDeadline()) {
       await buffer.flush();
       return { cursor: record.cursor, readCount, recordCounts };
     }
