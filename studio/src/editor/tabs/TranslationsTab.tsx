@@ -51,6 +51,8 @@ function TranslationInput({
       lang={language}
       label={`${formatText(text)} in ${LANGUAGE_LABELS[language]}`}
       placeholder="Missing"
+      // An emptied text stays stored, so that its row does not vanish during typing.
+      isOptional={false}
       isLabelHidden
       isMultiline
     />
@@ -68,7 +70,8 @@ export function TranslationsTab() {
   const [filterPaths, setFilterPaths] = useState<Set<string> | null>(null);
   const rows = listDefinitionTexts(definition.value).filter(
     ({ path, text }) =>
-      formatText(text) !== '' && (filterPaths?.has(formatPath(path)) ?? true),
+      Object.keys(text).length > 0 &&
+      (filterPaths?.has(formatPath(path)) ?? true),
   );
   const untranslatedTemplates = missingTranslations.filter(
     ({ path }) => path.at(-1) === 'templates',
