@@ -5,6 +5,7 @@ import {
   replyToQueryContract,
   withdrawApplicationContract,
 } from '@arzi/domain';
+import { getLogin } from '../../dev/seed/logins';
 import { createTestServer } from '../support/createTestServer';
 
 const server = createTestServer();
@@ -50,6 +51,20 @@ describe('decideApplication', () => {
 
     expect(await decide(request)).toEqual(firstResponse);
     expect(await listHistory(request.applicationId)).toHaveLength(2);
+  });
+
+  test("an official enrolled by e-mail cannot decide a walk-in's application that names their mobile number", async () => {
+    const application = await server.createApplication({
+      serviceId: 'mh-birth',
+      isWalkIn: true,
+    });
+    await server.mergeDocument(`applications/${application.id}`, {
+      applicantMobile: getLogin('mh-registrar').mobile,
+    });
+
+    await expect(
+      decide({ ...target(application), action: 'approve' }),
+    ).rejects.toMatchObject({ code: 'conflict-of-interest' });
   });
 
   test('an internal comment is stored only in the notes', async () => {

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { MAX_ANNEXURE_BYTES } from '@arzi/domain';
+import { addUsage } from '../../functions/src/core/rateLimit';
 import { hashBytes } from '../../functions/src/files/fileStore';
 import { DAILY_QUOTA_BYTES } from '../../functions/src/files/uploadRoute';
 import { createTestServer } from '../support/createTestServer';
@@ -124,10 +125,11 @@ describe('upload', () => {
 
   test('refuses a file past the daily quota', async () => {
     await uploadNewFile();
-    const dayIndex = Math.floor((await server.createContext()).now / DAY_MS);
-    await server.mergeDocument(`rateLimits/uploads_${owner.uid}_${dayIndex}`, {
-      byteCount: DAILY_QUOTA_BYTES,
-    });
+    await addUsage(
+      await server.createContext(),
+      { key: `uploads ${owner.uid}`, windowMs: DAY_MS },
+      DAILY_QUOTA_BYTES,
+    );
     const request = upload(randomUUID(), createPdf());
     expect(await getRefusalCode(request)).toBe('quota-exceeded');
   });
@@ -137,6 +139,12 @@ describe('download', () => {
   test('refuses another account', async () => {
     const request = download(await uploadNewFile(), await createAccount());
     expect(await getRefusalCode(request)).toBe('permission-denied');
+  });
+
+  test('refuses an export to an owner who is no longer an administrator', async () => {
+    const id = await uploadNewFile();
+    await server.mergeDocument(`files/${id}`, { purpose: 'export' });
+    expect(await getRefusalCode(download(id))).toBe('permission-denied');
   });
 
   test('serves the detected type as an attachment, whatever the name holds', async () => {

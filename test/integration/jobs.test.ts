@@ -5,9 +5,10 @@ import { enqueueJobOnce } from '../../functions/src/jobs/enqueueJobOnce';
 import {
   createJobRequest,
   defineJobType,
+  enqueueJob,
   handleJob,
 } from '../../functions/src/jobs/jobType';
-import { runJob } from '../../functions/src/jobs/runJob';
+import { runDueJobs, runJob } from '../../functions/src/jobs/runJob';
 import { createTestServer } from '../support/createTestServer';
 
 const server = createTestServer();
@@ -93,4 +94,38 @@ test('final writes commit once when a slow attempt outlives its lease', async ()
   await job.run();
 
   expect(await server.readDocument('samples/counter')).toEqual({ count: 1 });
+});
+
+test('a job whose worker dies on its last attempt is marked failed', async () => {
+  const run = jest.fn();
+  const job = await createJob({ run, maxAttempts: 2 });
+  await server.mergeDocument(`jobs/${(await job.read()).id}`, { attempts: 2 });
+
+  await job.run();
+
+  expect((await job.read()).status).toBe('failed');
+  expect(run).not.toHaveBeenCalled();
+});
+
+test('one sweep runs a backlog of several pages', async () => {
+  const context = await server.createContext();
+  const backlogJob = defineJobType('backlog', z.null());
+  const batch = server.firestore.batch();
+  for (let index = 0; index < 520; index++) {
+    enqueueJob(
+      context,
+      batch,
+      createJobRequest(backlogJob, {
+        key: String(index),
+        tenantId: 'mh',
+        payload: null,
+      }),
+    );
+  }
+  await batch.commit();
+  const run = jest.fn();
+
+  await runDueJobs(context, [handleJob(backlogJob, { run })]);
+
+  expect(run).toHaveBeenCalledTimes(520);
 });

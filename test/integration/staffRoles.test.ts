@@ -70,3 +70,11 @@ test('an administrator cannot remove their own role', async () => {
     setRoles('mh-tenantadmin@example.test', []),
   ).rejects.toMatchObject({ code: 'action-not-allowed' });
 });
+
+test('revokes an official who has since changed their e-mail address', async () => {
+  await server.auth.updateUser('mh-talathi', { email: 'moved@example.test' });
+
+  await setRoles('mh-talathi@example.test', []);
+
+  expect(await server.readDocument('staff/mh-talathi')).toBeNull();
+});

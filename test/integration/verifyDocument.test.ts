@@ -32,8 +32,8 @@ function issueCertificate(values = {}) {
   return issueSampleDocument(server, { serviceId: 'mh-birth', values });
 }
 
-function issueTicket() {
-  return issueSampleDocument(server, { serviceId: 'mh-park' });
+function issueTicket(values = {}) {
+  return issueSampleDocument(server, { serviceId: 'mh-park', values });
 }
 
 function requestPage(url, query = '?lang=en', headers = {}) {
@@ -219,6 +219,21 @@ describe('redemption', () => {
       isAdmitted: false,
       status: 'expired',
     });
+  });
+
+  test('does not admit a ticket before its visit date', async () => {
+    const ticket = await issueTicket({ visitDate: '2027-01-13' });
+    expect(await redeem(ticket)).toMatchObject({
+      isAdmitted: false,
+      status: 'upcoming',
+    });
+  });
+
+  test('admits a ticket on its visit date after an early scan', async () => {
+    const ticket = await issueTicket({ visitDate: '2027-01-13' });
+    await redeem(ticket);
+    server.setTime('2027-01-13T05:00:00Z');
+    expect((await redeem(ticket)).isAdmitted).toBe(true);
   });
 
   test.each(['citizen', 'mh-registrar'])('is refused to %s', async uid => {

@@ -40,8 +40,8 @@ const SERVER_DOCUMENTS = [
   ['officialData/sample', {}, CASE_STAFF],
   ['documents/document1', { applicationId: 'sample' }, CASE_READERS],
   ['feedback/sample', {}, CASE_READERS],
-  ['identityChecks/check1', { uid: 'owner' }, ['owner']],
-  ['signatures/signature1', { uid: 'owner' }, ['owner']],
+  ['identityChecks/check1', { uid: 'owner' }, []],
+  ['signatures/signature1', { uid: 'owner' }, []],
   ['dailyTotals/totals1', { departmentId: 'mh-revenue' }, ['admin']],
   ...SERVER_ONLY_COLLECTIONS.map(collection => [
     `${collection}/owner`,

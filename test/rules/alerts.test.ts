@@ -105,6 +105,10 @@ describe('subscriptions', () => {
   test.each([
     { uid: 'stranger' },
     { channels: ['fax'] },
+    { channels: ['sms', 'sms', 'sms', 'sms'] },
+    { formatVersion: 2 },
+    { targetName: 7 },
+    { mobile: '+919000000009' },
     { targetId: 'mh-death' },
   ])('refuse %j', async changes => {
     await assertFails(

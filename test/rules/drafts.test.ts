@@ -1,11 +1,30 @@
-import { createBeneficiariesQuery, createDraftsQuery } from '@arzi/domain';
+import {
+  createBeneficiariesQuery,
+  createDraftsQuery,
+  remoteDraftSchema,
+} from '@arzi/domain';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { createRulesEnvironment } from '../support/createRulesEnvironment';
 import { expectIndexed } from '../support/indexes';
 
-const DRAFT = { serviceId: 'mh-birth', version: 1, values: {}, fileIds: [] };
+const DRAFT = {
+  formatVersion: 1,
+  id: 'sample',
+  serviceId: 'mh-birth',
+  version: 1,
+  revision: 1,
+  values: {},
+  fileIds: [],
+};
+const BENEFICIARY = {
+  formatVersion: 1,
+  id: 'sample',
+  name: 'Aarav',
+  dob: '2022-02-01',
+};
 const DOCUMENTS = {
   'users/owner/drafts/sample': DRAFT,
-  'users/owner/beneficiaries/sample': { name: 'Aarav', dob: '2022-02-01' },
+  'users/owner/beneficiaries/sample': BENEFICIARY,
 };
 let environment;
 
@@ -42,6 +61,37 @@ test.each(['identityVerified', 'signed'])(
     ).toEqual([]);
   },
 );
+
+const writeAsOwner = (collection, data) =>
+  environment.clients.owner.doc(`users/owner/${collection}/sample`).set(data);
+
+test("a draft may hold every field of the app's schema", async () => {
+  const emptyFields = Object.fromEntries(
+    Object.keys(remoteDraftSchema.shape).map(key => [key, null]),
+  );
+
+  await assertSucceeds(writeAsOwner('drafts', { ...emptyFields, ...DRAFT }));
+});
+
+test.each([
+  ['another format version', { formatVersion: 2 }],
+  ['another id', { id: 'other' }],
+  ['values that are not a map', { values: 'text' }],
+  ['more than 200 files', { fileIds: Array(201).fill('file') }],
+])('a draft with %s is refused', async (_title, changes) => {
+  await assertFails(writeAsOwner('drafts', { ...DRAFT, ...changes }));
+});
+
+test.each([
+  { id: 'other' },
+  { name: '' },
+  { dob: '2022-13-01' },
+  { identityVerified: true },
+])('a beneficiary with %j is refused', async changes => {
+  await assertFails(
+    writeAsOwner('beneficiaries', { ...BENEFICIARY, ...changes }),
+  );
+});
 
 test('the draft and beneficiary queries are indexed', () => {
   expectIndexed(createDraftsQuery('owner'));

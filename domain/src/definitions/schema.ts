@@ -168,7 +168,7 @@ export const versionContentSchema = z.object({
       /** Fields carried in the QR and shown on the verification page. */
       qrFieldKeys: z.array(fieldKeySchema).max(5).optional(),
       validityDays: z.int().positive().max(36_500).optional(),
-      /** A date field on which validity ends, such as a ticket's visit date. */
+      /** A date field on which validity ends. A ticket is valid on that day alone. */
       validUntilKey: fieldKeySchema.optional(),
       needsOfficialESign: z.boolean().optional(),
       /** The role that may redeem a ticket. */

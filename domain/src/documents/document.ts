@@ -55,6 +55,8 @@ export const documentSchema = z.object({
   ),
 
   issuedOn: calendarDateSchema,
+  /** The first valid day of a ticket for a visit date; otherwise null. */
+  validFrom: calendarDateSchema.nullable().default(null),
   /** The last valid day; null for a document that does not expire. */
   validUntil: calendarDateSchema.nullable(),
   decidedByRole: roleSchema.nullable(),
@@ -72,6 +74,7 @@ export type IssuedDocument = z.infer<typeof documentSchema>;
 
 export const documentStatusSchema = z.enum([
   'valid',
+  'upcoming',
   'expired',
   'revoked',
   'redeemed',
@@ -79,12 +82,17 @@ export const documentStatusSchema = z.enum([
 ]);
 export type DocumentStatus = z.infer<typeof documentStatusSchema>;
 
-export function isExpired(
-  validUntil: string | null,
+/** The status that follows from the dates alone. */
+export function getValidity(
+  { validFrom, validUntil }: Pick<IssuedDocument, 'validFrom' | 'validUntil'>,
   timeZone: string,
   now: Date,
-): boolean {
-  return validUntil !== null && getCalendarDate(now, timeZone) > validUntil;
+): 'upcoming' | 'valid' | 'expired' {
+  const today = getCalendarDate(now, timeZone);
+  if (validFrom !== null && today < validFrom) {
+    return 'upcoming';
+  }
+  return validUntil !== null && today > validUntil ? 'expired' : 'valid';
 }
 
 export function getDocumentStatus(
@@ -100,9 +108,7 @@ export function getDocumentStatus(
   if (document.redemption) {
     return 'redeemed';
   }
-  return isExpired(document.validUntil, document.timeZone, now)
-    ? 'expired'
-    : 'valid';
+  return getValidity(document, document.timeZone, now);
 }
 
 /** Whether the document is the result of an approval. */

@@ -20,6 +20,7 @@ const payloadSchema = z.tuple([
   z.string(),
   calendarDateSchema.nullable(),
   z.array(z.tuple([z.string(), z.string()])),
+  calendarDateSchema.nullish(),
 ]);
 
 const MAX_PAYLOAD_BYTES = 300;
@@ -34,6 +35,7 @@ export interface QrClaims {
   documentId: string;
   kind: DocumentKind;
   applicationNumber: string;
+  validFrom: string | null;
   validUntil: string | null;
   fields: QrField[];
 }
@@ -87,6 +89,7 @@ function encodePayload(keyId: string, claims: QrClaims): string {
           truncateText(label, maxLength),
           truncateText(value, maxLength),
         ]),
+      claims.validFrom,
     ];
     const bytes = utf8.decode(JSON.stringify(payload));
     if (bytes.length <= MAX_PAYLOAD_BYTES || fieldCount === 0) {
@@ -126,8 +129,17 @@ export function parseQrCode(content: string): QrCode | 'foreign' | 'malformed' {
   }
   try {
     const json = utf8.encode(base64urlnopad.decode(payload));
-    const [, keyId, tenantId, documentId, kind, number, validUntil, fields] =
-      payloadSchema.parse(JSON.parse(json));
+    const [
+      ,
+      keyId,
+      tenantId,
+      documentId,
+      kind,
+      number,
+      validUntil,
+      fields,
+      validFrom,
+    ] = payloadSchema.parse(JSON.parse(json));
     return {
       keyId,
       payload,
@@ -137,6 +149,7 @@ export function parseQrCode(content: string): QrCode | 'foreign' | 'malformed' {
         documentId,
         kind,
         applicationNumber: number,
+        validFrom: validFrom ?? null,
         validUntil,
         fields,
       },

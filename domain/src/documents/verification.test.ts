@@ -18,6 +18,7 @@ const claims = {
   documentId: 'dY3kQ9vLx2Rt7mBn4cWs8h',
   kind: 'certificate',
   applicationNumber: 'MH-INCOME-2027-0000481',
+  validFrom: null,
   validUntil: '2028-01-14',
   fields: [['Name', 'आशा क्षीरसागर']],
 };
@@ -42,6 +43,11 @@ test('a signed code is valid and carries its fields', async () => {
       publicFields: [{ label: { en: 'Name' }, value: { en: 'आशा क्षीरसागर' } }],
     },
   });
+});
+
+test('a code is upcoming before its first valid day', async () => {
+  const content = createContent({ validFrom: '2028-01-14' });
+  expect((await verifyContent(content)).status).toBe('upcoming');
 });
 
 test('a printed code of format version 1 still verifies', async () => {

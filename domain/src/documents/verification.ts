@@ -4,7 +4,7 @@ import {
   documentSchema,
   documentStatusSchema,
   getDocumentStatus,
-  isExpired,
+  getValidity,
   type IssuedDocument,
 } from './document';
 import { hasValidSignature, parseQrCode, type QrCode } from './qrCode';
@@ -64,7 +64,7 @@ function verifySignature(
   const { documentId, kind, applicationNumber, validUntil, fields } =
     code.claims;
   return {
-    status: isExpired(validUntil, tenant.timeZone, now) ? 'expired' : 'valid',
+    status: getValidity(code.claims, tenant.timeZone, now),
     document: {
       id: documentId,
       kind,
@@ -118,6 +118,7 @@ export function verifyDocumentRecord(
 
 export const VERIFICATION_TONES = {
   valid: 'success',
+  upcoming: 'attention',
   expired: 'attention',
   redeemed: 'attention',
   superseded: 'attention',

@@ -86,6 +86,17 @@ export function canReadApplication(
   );
 }
 
+/** Mirrors `canReadInternalData` in firestore.rules. */
+export function canReadInternalData(
+  staff: Staff | null,
+  application: Application,
+): boolean {
+  return (
+    isInvolvedStaff(staff, application) &&
+    staff?.uid !== application.applicantUid
+  );
+}
+
 /** Returns the grant under which `staff` may act on the application's open task. */
 export function findActingGrant(
   staff: Staff,

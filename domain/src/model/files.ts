@@ -35,6 +35,8 @@ export const fileManifestSchema = z.object({
   chunkCount: z.int().nonnegative(),
   /** The applications that reference the file. Their readers may download it. */
   applicationIds: z.array(idSchema),
+  /** Those of `applicationIds` in which it is on an official's form, which only staff read. */
+  internalApplicationIds: z.array(idSchema).default([]),
   createdAt: instantSchema,
 });
 export type FileManifest = z.infer<typeof fileManifestSchema>;

@@ -9,6 +9,7 @@ import {
   mobileSchema,
   personNameSchema,
 } from '../common/primitives';
+import type { QuerySpec } from '../common/query';
 import { roleSchema, tenantIdSchema } from './catalogue';
 
 export const personSchema = z.object({
@@ -84,6 +85,19 @@ export const staffClaimsSchema = staffSchema.pick({
   departmentIds: true,
 });
 export type StaffClaims = z.infer<typeof staffClaimsSchema>;
+
+export function createStaffByContactQuery(
+  tenantId: string,
+  contact: string,
+): QuerySpec {
+  return {
+    collection: 'staff',
+    filters: [
+      ['tenantId', '==', tenantId],
+      ['contact', '==', contact],
+    ],
+  };
+}
 
 /** Replaces an account's grants in the caller's tenant. No grants removes it from the staff. */
 export const setStaffRolesContract = defineContract({

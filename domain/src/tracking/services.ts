@@ -45,10 +45,11 @@ export function searchServices(
   return [...nameMatches, ...otherMatches];
 }
 
+/** The service's public page. */
 export function getServiceUrl(
-  tenant: Pick<Tenant, 'baseUrl'>,
+  tenant: Pick<Tenant, 'id' | 'baseUrl'>,
   department: Pick<Department, 'slug'>,
   service: Pick<Service, 'slug'>,
 ): string {
-  return `${tenant.baseUrl}/${department.slug}/${service.slug}`;
+  return `${tenant.baseUrl}/${tenant.id}/${department.slug}/${service.slug}`;
 }

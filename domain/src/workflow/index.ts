@@ -8,4 +8,5 @@ export * from './state';
 export * from './statuses';
 export * from './steps';
 export * from './submission';
+export * from './submitChecks';
 export * from './transitions';

@@ -19,7 +19,7 @@ import { reopenApplicationJob } from './workflowJobs';
 import {
   changeApplication,
   deriveRequestId,
-  getActionPath,
+  isRequestApplied,
   readWorkflowState,
 } from './workflowStore';
 
@@ -38,11 +38,7 @@ export const fileAppeal = defineCallable(
     );
     if (
       appealed.appeal !== null &&
-      (
-        await context.firestore
-          .doc(getActionPath(applicationId, requestId))
-          .get()
-      ).exists
+      (await isRequestApplied(context, applicationId, requestId))
     ) {
       return {
         application: await requireRecord(

@@ -15,10 +15,10 @@ import type { CallerContext } from '../core/context';
 import { readStaff } from '../core/staff';
 import {
   linkFiles,
-  readOwnSignature,
-  requireOwnFiles,
-  requireSignedContent,
-} from './proofs';
+  listNewFiles,
+  requireAttachableFiles,
+} from '../files/attachments';
+import { readOwnSignature, requireSignedContent } from './proofs';
 import { changeApplication, deriveRequestId } from './workflowStore';
 
 /** Throws unless the caller is the applicant, or the submitting operator before handover. */
@@ -48,19 +48,13 @@ export const replyToQuery = defineCallable(
         await requireApplicantSide(context, before.application);
         requireRevision(before, request.expectedRevision);
         const after = applyReply(before, { ...request, actorUid });
-        const { id, serviceId, version, data, annexures, applicantUid } =
+        const { serviceId, version, data, annexures, applicantUid } =
           after.application;
-        const newFiles = annexures.filter(
-          file =>
-            !before.application.annexures.some(
-              earlier =>
-                earlier.id === file.id && earlier.sha256 === file.sha256,
-            ),
-        );
-        await requireOwnFiles(context, newFiles, {
+        const newFiles = listNewFiles(annexures, before.application.annexures);
+        await requireAttachableFiles(context, newFiles, {
           allowsReuse: applicantUid === actorUid,
         });
-        linkFiles(context, transaction, newFiles, id);
+        linkFiles(context, transaction, newFiles, after.application);
         const hasChanges =
           Object.keys(after.actions[0]?.formData ?? {}).length > 0;
         return after.serviceVersion.needsESign && hasChanges
@@ -74,6 +68,7 @@ export const replyToQuery = defineCallable(
       },
       deriveRequestId(context, actorUid, request.idempotencyKey),
     );
+    await requireApplicantSide(context, application);
     return { application };
   },
 );
@@ -91,6 +86,7 @@ export const withdrawApplication = defineCallable(
       },
       deriveRequestId(context, context.caller.uid, request.idempotencyKey),
     );
+    await requireApplicantSide(context, application);
     return { application };
   },
 );

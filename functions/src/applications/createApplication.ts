@@ -1,4 +1,5 @@
 import {
+  FORMAT_VERSION,
   applicationSchema,
   formatApplicationNumber,
   getCalendarDate,
@@ -11,7 +12,7 @@ import pRetry from 'p-retry';
 import type { Context } from '../core/context';
 import { isWriteConflict } from '../core/firestoreErrors';
 import { parseSnapshot } from '../core/records';
-import { linkFiles } from './proofs';
+import { linkFiles } from '../files/attachments';
 import { writeWorkflowChange } from './workflowStore';
 
 const RETRY_OPTIONS = {
@@ -84,10 +85,13 @@ export function createApplication(
         { lastUpdateTime: counter.updateTime },
       );
     } else {
-      batch.create(counterReference, { sequence });
+      batch.create(counterReference, {
+        formatVersion: FORMAT_VERSION,
+        sequence,
+      });
     }
     writeWorkflowChange(context, batch, { before: null, after: state });
-    linkFiles(context, batch, state.application.annexures, submission.id);
+    linkFiles(context, batch, state.application.annexures, state.application);
     await batch.commit();
     return state.application;
   }

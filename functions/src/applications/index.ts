@@ -3,7 +3,8 @@ import { addToTotals } from '../totals/totalsJob';
 import { fileAppeal, reopenApplication } from './appeals';
 import { replyToQuery, withdrawApplication } from './applicantActions';
 import { callWebService } from './callWebService';
-import { decideApplication, decideInBulk } from './decide';
+import { decideApplication } from './decide';
+import { decideInBulk } from './decideInBulk';
 import { escalateOverdueTasks } from './escalateOverdueTasks';
 import { submitApplication } from './submitApplication';
 

@@ -2,91 +2,45 @@ import {
   ArziError,
   SYSTEM_ROLES,
   applicationSchema,
-  compileForm,
-  evaluateForm,
-  findFailedEligibility,
+  chooseDeliveryMode,
+  evaluateSubmission,
   getBeneficiary,
   getCalendarDate,
   getIdentitySubject,
   getOfficeId,
   hashFormContent,
-  listDeliveryModes,
-  requireValidForm,
+  requireOpenService,
   serviceSchema,
   submitApplicationContract,
   tenantSchema,
   userSchema,
   type Application,
-  type FormEvaluation,
-  type Mode,
-  type ParsedRequestOf,
   type Person,
   type Service,
-  type ServiceVersion,
+  type SubmitRequest,
 } from '@arzi/domain';
 import { defineCallable } from '../core/callable';
 import type { CallerContext } from '../core/context';
 import { deriveId } from '../core/keyedHash';
 import { readRecord, requireRecord } from '../core/records';
 import { requireGrant } from '../core/staff';
+import { requireAttachableFiles } from '../files/attachments';
 import { requireIdentityNotBlocked } from '../identity/attemptStore';
+import { requireApplicantSide } from './applicantActions';
 import { deriveClaimCode } from './claimCode';
 import { createApplication } from './createApplication';
 import {
   readOwnSignature,
   requireIdentityMatch,
-  requireOwnFiles,
   requireSignedContent,
 } from './proofs';
 import { readServiceVersion } from './serviceVersions';
-
-type SubmitRequest = ParsedRequestOf<typeof submitApplicationContract>;
 
 interface Applicant extends Person {
   /** Null for a walk-in. */
   uid: string | null;
   mobile: string | null;
   identityCheckId: string | null;
-}
-
-function requireOpenService(service: Service, request: SubmitRequest): void {
-  if (!service.active) {
-    throw new ArziError(
-      'service-inactive',
-      `Service ${service.id} is not active`,
-    );
-  }
-  if (request.version !== service.currentVersion) {
-    const { currentVersion } = service;
-    throw new ArziError(
-      'version-retired',
-      `version ${request.version} is not the current version ${currentVersion}`,
-      { currentVersion },
-    );
-  }
-  if (!service.modes.includes(request.mode)) {
-    throw new ArziError(
-      'mode-not-allowed',
-      `mode ${request.mode} is not one of ${service.modes.join(', ')}`,
-    );
-  }
-}
-
-function chooseDeliveryMode(
-  serviceVersion: ServiceVersion,
-  requestedMode: Mode | null | undefined,
-): Mode {
-  const offeredModes = listDeliveryModes(serviceVersion);
-  const deliveryMode = offeredModes.find(
-    mode => mode === (requestedMode ?? mode),
-  );
-  if (deliveryMode === undefined) {
-    throw new ArziError(
-      'mode-not-allowed',
-      `deliveryMode ${requestedMode} is not one of ${offeredModes.join(', ')}`,
-    );
-  }
-  return deliveryMode;
 }
 
 async function readApplicant(
@@ -118,46 +72,21 @@ async function readApplicant(
   return { ...walkIn, uid: null, identityCheckId: null };
 }
 
-/** Runs the rules again, and refuses when the result is not what the applicant saw. */
-function evaluateSubmission(
-  serviceVersion: ServiceVersion,
+async function requireIdentity(
+  context: CallerContext,
+  applicant: Applicant,
+  subject: Person,
   request: SubmitRequest,
-  today: string,
-): FormEvaluation {
-  const failedQuestion = findFailedEligibility(
-    serviceVersion,
-    request.eligibilityAnswers ?? {},
+) {
+  await requireIdentityNotBlocked(
+    context,
+    applicant.uid === null ? subject : null,
   );
-  if (failedQuestion !== undefined) {
-    throw new ArziError(
-      'not-eligible',
-      `eligibilityAnswers does not pass question ${failedQuestion.id}`,
-    );
-  }
-  const evaluation = evaluateForm(compileForm(serviceVersion), request.values, {
-    today,
-  });
-  requireValidForm(evaluation);
-  const { hiddenKeys, feePaise, feeLines } = evaluation;
-  const fieldKeys = [...hiddenKeys, ...request.expectedHiddenKeys].filter(
-    key =>
-      hiddenKeys.includes(key) !== request.expectedHiddenKeys.includes(key),
+  return requireIdentityMatch(
+    context,
+    request.identityCheckId ?? applicant.identityCheckId,
+    subject,
   );
-  if (fieldKeys.length > 0) {
-    throw new ArziError(
-      'form-mismatch',
-      `expectedHiddenKeys differs from the server's result in ${fieldKeys.join(', ')}`,
-      { fieldKeys },
-    );
-  }
-  if (feePaise !== request.expectedFeePaise) {
-    throw new ArziError(
-      'fee-changed',
-      `expectedFeePaise ${request.expectedFeePaise} does not match feePaise ${feePaise}`,
-      { feePaise, feeLines },
-    );
-  }
-  return evaluation;
 }
 
 async function submitNewApplication(
@@ -184,19 +113,13 @@ async function submitNewApplication(
     getCalendarDate(context.now, tenant.timeZone),
   );
   const isWalkIn = applicant.uid === null;
-  // An operator must not reach an earlier walk-in's file by attaching it again.
-  await requireOwnFiles(context, annexures, { allowsReuse: !isWalkIn });
-  if (serviceVersion.needsIdentity) {
-    await requireIdentityNotBlocked(
-      context,
-      isWalkIn ? getIdentitySubject(serviceVersion, data, applicant) : null,
-    );
-  }
+  await requireAttachableFiles(context, annexures, { allowsReuse: !isWalkIn });
   const identity = serviceVersion.needsIdentity
-    ? await requireIdentityMatch(
+    ? await requireIdentity(
         context,
-        request.identityCheckId ?? applicant.identityCheckId,
+        applicant,
         getIdentitySubject(serviceVersion, data, applicant),
+        request,
       )
     : null;
 
@@ -249,11 +172,8 @@ export const submitApplication = defineCallable(
       readRecord(context, `applications/${id}`, applicationSchema),
       requireRecord(context, `services/${request.serviceId}`, serviceSchema),
     ]);
-    if (replayedApplication?.handedOverAt) {
-      throw new ArziError(
-        'permission-denied',
-        `Application ${id} has been handed over`,
-      );
+    if (replayedApplication !== null) {
+      await requireApplicantSide(context, replayedApplication);
     }
     const application =
       replayedApplication ??

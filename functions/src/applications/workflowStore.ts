@@ -43,6 +43,17 @@ export function readSnapshots(
   );
 }
 
+export async function isRequestApplied(
+  context: WorkflowContext,
+  applicationId: string,
+  requestId: string,
+): Promise<boolean> {
+  const [action] = await readSnapshots(context, [
+    getActionPath(applicationId, requestId),
+  ]);
+  return action?.exists ?? false;
+}
+
 /** Returns the state of each application, in order, with null for one that does not exist. */
 export async function readWorkflowStates(
   context: WorkflowContext,
@@ -168,7 +179,8 @@ type Transition = (
 
 /**
  * Applies `transition` in a transaction and returns the application. Returning the same state writes
- * nothing. `transition` may read, then write, other documents. A `requestId` is applied once.
+ * nothing. `transition` may read, then write, other documents. A `requestId` is applied once:
+ * a replay skips `transition` and its access check, so check access again before returning the result.
  */
 export function changeApplication(
   context: Context,
@@ -178,15 +190,12 @@ export function changeApplication(
 ): Promise<Application> {
   return context.firestore.runTransaction(async transaction => {
     const transactionContext = { ...context, transaction };
-    const before = await readWorkflowState(transactionContext, applicationId);
-    if (
+    const [before, isReplay] = await Promise.all([
+      readWorkflowState(transactionContext, applicationId),
       requestId !== undefined &&
-      (
-        await transaction.get(
-          context.firestore.doc(getActionPath(applicationId, requestId)),
-        )
-      ).exists
-    ) {
+        isRequestApplied(transactionContext, applicationId, requestId),
+    ]);
+    if (isReplay) {
       return before.application;
     }
     const after = await transition(before, transactionContext);

@@ -1,5 +1,6 @@
 import {
   ArziError,
+  exceedsDepth,
   type Contract,
   type ParsedRequestOf,
   type ResponseOf,
@@ -10,6 +11,7 @@ import type { CallerContext, PublicContext } from './context';
 
 /** Below Firestore's 1 MiB document limit, with room for what the server adds. */
 export const MAX_REQUEST_BYTES = 512 * 1024;
+const MAX_REQUEST_DEPTH = 10;
 
 export interface Callable<C extends Contract = Contract> {
   contract: C;
@@ -26,6 +28,12 @@ export function parseRequest<Schema extends z.ZodType>(
   schema: Schema,
   data: unknown,
 ): z.output<Schema> {
+  if (exceedsDepth(data, MAX_REQUEST_DEPTH)) {
+    throw new ArziError(
+      'limit-exceeded',
+      `Request nesting exceeds the limit of ${MAX_REQUEST_DEPTH} levels`,
+    );
+  }
   const byteCount = Buffer.byteLength(JSON.stringify(data ?? null));
   if (byteCount > MAX_REQUEST_BYTES) {
     throw new ArziError(

@@ -95,3 +95,12 @@ export async function* iteratePages(
         : (await query.startAfter(page.at(-1)).get()).docs;
   }
 }
+
+export async function* iterateDocuments(
+  reader: Reader,
+  spec: QuerySpec,
+): AsyncGenerator<QueryDocumentSnapshot> {
+  for await (const page of iteratePages(reader, spec)) {
+    yield* page;
+  }
+}

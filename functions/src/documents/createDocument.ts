@@ -11,6 +11,7 @@ import { saveFile } from '../files/fileStore';
 import { createPdfContent } from './createPdfContent';
 import {
   getTitle,
+  getValidFrom,
   getValidUntil,
   listFilledFields,
   listSignerNames,
@@ -29,6 +30,7 @@ export async function createDocument(
   const { kind, tenant, content } = source;
   const engine = context.providers.documentEngine;
   const url = `${tenant.baseUrl}/d/${documentId}`;
+  const validFrom = getValidFrom(source);
   const validUntil = getValidUntil(source);
   const publicFields = isEntitlement(kind)
     ? listFilledFields(source, content.output?.qrFieldKeys)
@@ -42,6 +44,7 @@ export async function createDocument(
       documentId,
       kind,
       applicationNumber: application.number,
+      validFrom,
       validUntil,
       // English takes a third of the bytes of an Indian script.
       fields: publicFields.map(field => [
@@ -92,6 +95,7 @@ export async function createDocument(
     ),
     publicFields,
     issuedOn: source.issuedOn,
+    validFrom,
     validUntil,
     decidedByRole: application.decision?.actorRole ?? null,
     redeemRole: content.output?.redeemRole ?? null,

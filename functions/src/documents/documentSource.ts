@@ -63,21 +63,26 @@ export function getTitle(source: DocumentSource): LocalizedText {
   );
 }
 
+function getEndDateValue({ content, values }: DocumentSource): string | null {
+  const key = content.output?.validUntilKey;
+  return calendarDateSchema.safeParse(key && values[key]).data ?? null;
+}
+
+/** A ticket for a visit date is valid on that day alone. */
+export function getValidFrom(source: DocumentSource): string | null {
+  return source.kind === 'ticket' ? getEndDateValue(source) : null;
+}
+
 /** `validityDays` counts the day of issue. */
 export function getValidUntil(source: DocumentSource): string | null {
-  const { validUntilKey, validityDays } = source.content.output ?? {};
   if (!isEntitlement(source.kind)) {
     return null;
   }
-  const fieldDate = calendarDateSchema.safeParse(
-    validUntilKey && source.values[validUntilKey],
+  const validityDays = source.content.output?.validityDays;
+  return (
+    getEndDateValue(source) ??
+    (validityDays ? addCalendarDays(source.issuedOn, validityDays - 1) : null)
   );
-  if (fieldDate.success) {
-    return fieldDate.data;
-  }
-  return validityDays
-    ? addCalendarDays(source.issuedOn, validityDays - 1)
-    : null;
 }
 
 /** The deciding role and its office, or without one the department and its office. */

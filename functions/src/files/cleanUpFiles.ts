@@ -7,7 +7,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import type { Context } from '../core/context';
 import { isWriteConflict } from '../core/firestoreErrors';
-import { countRecords, iteratePages, parseSnapshot } from '../core/records';
+import { countRecords, iterateDocuments, parseSnapshot } from '../core/records';
 import {
   getNextReviewTime,
   listChunkReferences,
@@ -48,17 +48,14 @@ async function reviewUpload(context: Context, record: QueryDocumentSnapshot) {
 
 /** Deletes abandoned files, old exports, and the chunks of uploads that never finished. */
 export async function cleanUpFiles(context: Context): Promise<void> {
-  const dueUploads = createDueUploadsQuery(context.now);
-  for await (const page of iteratePages(context, dueUploads)) {
-    await pMap(
-      page,
-      record =>
-        reviewUpload(context, record).catch(error => {
-          if (!isWriteConflict(error)) {
-            throw error;
-          }
-        }),
-      { concurrency: CONCURRENCY, stopOnError: false },
-    );
-  }
+  await pMap(
+    iterateDocuments(context, createDueUploadsQuery(context.now)),
+    record =>
+      reviewUpload(context, record).catch(error => {
+        if (!isWriteConflict(error)) {
+          throw error;
+        }
+      }),
+    { concurrency: CONCURRENCY, stopOnError: false },
+  );
 }

@@ -1,40 +1,16 @@
-import {
-  applicationSchema,
-  ArziError,
-  canReadApplication,
-  idSchema,
-  type FileManifest,
-} from '@arzi/domain';
+import { ArziError, idSchema } from '@arzi/domain';
 import { parseRequest } from '../core/callable';
 import type { CallerContext } from '../core/context';
-import { readRecord } from '../core/records';
 import { defineRoute } from '../core/route';
-import { readStaff } from '../core/staff';
+import { canReadFile } from './canReadFile';
 import { readFileBytes, readManifest } from './fileStore';
-
-/** Once an application references a file, only its readers count, so an operator's access ends at handover. */
-async function canDownload(context: CallerContext, manifest: FileManifest) {
-  const { uid } = context.caller;
-  if (manifest.applicationIds.length === 0) {
-    return manifest.ownerUid === uid;
-  }
-  const [staff, ...applications] = await Promise.all([
-    readStaff(context),
-    ...manifest.applicationIds.map(id =>
-      readRecord(context, `applications/${id}`, applicationSchema),
-    ),
-  ]);
-  return applications.some(
-    application => application && canReadApplication(uid, staff, application),
-  );
-}
 
 export async function downloadFile(context: CallerContext, fileId: string) {
   const manifest = await readManifest(context, fileId);
   if (manifest === null) {
     throw new ArziError('file-missing', `File ${fileId} does not exist`);
   }
-  if (!(await canDownload(context, manifest))) {
+  if (!(await canReadFile(context, manifest))) {
     throw new ArziError(
       'permission-denied',
       `Account ${context.caller.uid} may not read file ${fileId}`,

@@ -59,6 +59,7 @@ export async function saveFile(
     size: bytes.length,
     sha256: hashBytes(bytes),
     chunkCount: Math.ceil(bytes.length / CHUNK_BYTES),
+    internalApplicationIds: [],
     createdAt: context.now.toISOString(),
   };
   await context.firestore

@@ -5,9 +5,9 @@ import {
   MAX_ANNEXURE_BYTES,
   type FileManifest,
 } from '@arzi/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 import { parseRequest } from '../core/callable';
 import type { CallerContext } from '../core/context';
+import { addUsage } from '../core/rateLimit';
 import { defineRoute } from '../core/route';
 import { readStaff } from '../core/staff';
 import { hashBytes, readManifest, saveFile } from './fileStore';
@@ -26,25 +26,14 @@ const uploadRequestSchema = fileRefSchema.pick({
   sha256: true,
 });
 
-/** Increments and then reads, so concurrent uploads cannot exceed the quota together. */
 async function consumeQuota(context: CallerContext, size: number) {
-  const dayIndex = Math.floor(context.now.getTime() / DAY_MS);
-  const reference = context.firestore.doc(
-    `rateLimits/uploads_${context.caller.uid}_${dayIndex}`,
-  );
-  await reference.set(
-    {
-      byteCount: FieldValue.increment(Math.max(size, MIN_CHARGE_BYTES)),
-      expiresAt: new Date((dayIndex + 1) * DAY_MS),
-    },
-    { merge: true },
-  );
-  const [usage, staff] = await Promise.all([
-    reference.get(),
+  const counter = { key: `uploads ${context.caller.uid}`, windowMs: DAY_MS };
+  const [{ usage }, staff] = await Promise.all([
+    addUsage(context, counter, Math.max(size, MIN_CHARGE_BYTES)),
     readStaff(context),
   ]);
   const quotaBytes = staff ? STAFF_DAILY_QUOTA_BYTES : DAILY_QUOTA_BYTES;
-  if (usage.get('byteCount') > quotaBytes) {
+  if (usage > quotaBytes) {
     throw new ArziError(
       'quota-exceeded',
       `Account ${context.caller.uid} exceeds its quota of ${quotaBytes} bytes a day`,

@@ -8,7 +8,7 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { createContext, type Context, type Server } from '../core/context';
 import { isWriteConflict } from '../core/firestoreErrors';
-import { listRecords, parseSnapshot, readRecord } from '../core/records';
+import { iterateDocuments, parseSnapshot, readRecord } from '../core/records';
 import type { FinalWrites, JobContext, JobHandler } from './jobType';
 
 const MINUTE_MS = 60_000;
@@ -18,11 +18,14 @@ const MAX_BACKOFF_MS = 60 * MINUTE_MS;
 const LEASE_MS = 10 * MINUTE_MS;
 /** A finished job is kept this long, which is how long its id prevents a duplicate. */
 const RETENTION_MS = 30 * 24 * 60 * MINUTE_MS;
-const SWEEP_SIZE = 500;
-const SWEEP_CONCURRENCY = 8;
+const SWEEP_CONCURRENCY = 16;
 
 function addMilliseconds(context: Context, durationMs: number): Date {
   return new Date(context.now.getTime() + durationMs);
+}
+
+function getMaxAttempts(handler: JobHandler | undefined): number {
+  return handler?.maxAttempts ?? DEFAULT_MAX_ATTEMPTS;
 }
 
 /** Returns the job if it was due and this worker now holds its lease. */
@@ -74,7 +77,7 @@ async function recordFailure(
 ): Promise<void> {
   const lastError = getErrorMessage(error).slice(0, 500);
   logger.warn(`Job ${job.id} failed on attempt ${job.attempts}: ${lastError}`);
-  if (job.attempts < (handler?.maxAttempts ?? DEFAULT_MAX_ATTEMPTS)) {
+  if (job.attempts < getMaxAttempts(handler)) {
     const backoffMs = Math.min(
       MINUTE_MS * 2 ** (job.attempts - 1),
       MAX_BACKOFF_MS,
@@ -106,6 +109,10 @@ export async function runJob(
     if (handler === undefined) {
       throw new Error(`Job type ${job.type} has no handler`);
     }
+    // A job that crashes its worker records no failure, and would otherwise run for ever.
+    if (job.attempts > getMaxAttempts(handler)) {
+      throw new Error(`Attempt ${job.attempts - 1} outlived its lease`);
+    }
     const finalWrites = await handler.run(jobContext, job.payload);
     await settleJob(
       jobContext,
@@ -121,20 +128,15 @@ export async function runJob(
   }
 }
 
-/** Runs the jobs whose `nextAttemptAt` has passed, and returns how many there were. */
+/** Runs every job whose `nextAttemptAt` has passed, oldest first, and returns how many there were. */
 export async function runDueJobs(
   context: Context,
   handlers: JobHandler[],
 ): Promise<number> {
-  const dueJobs = await listRecords(
-    context,
-    createDueJobsQuery(context.now),
-    jobSchema,
-    SWEEP_SIZE,
+  const results = await pMap(
+    iterateDocuments(context, createDueJobsQuery(context.now)),
+    snapshot => runJob(context, handlers, snapshot.id),
+    { concurrency: SWEEP_CONCURRENCY, stopOnError: false },
   );
-  await pMap(dueJobs, job => runJob(context, handlers, job.id), {
-    concurrency: SWEEP_CONCURRENCY,
-    stopOnError: false,
-  });
-  return dueJobs.length;
+  return results.length;
 }

@@ -1,4 +1,4 @@
-import { calendarDateSchema, paiseSchema } from '@arzi/domain';
+import { calendarDateSchema } from '@arzi/domain';
 import { z } from 'zod';
 import { callConnector, type ConnectorSettings } from './connector';
 
@@ -16,7 +16,8 @@ const reportCountsOperation = {
         approved: countSchema,
         rejected: countSchema,
         withdrawn: countSchema,
-        feesPaise: paiseSchema,
+        /** Negative on a day when wallet reversals exceed the fees. */
+        feesPaise: z.int(),
       }),
     ),
   }),

@@ -1,18 +1,19 @@
 import {
   ArziError,
   SYSTEM_ROLES,
+  createStaffByContactQuery,
   departmentSchema,
   officeSchema,
+  parseEmailAddress,
   parseMobileNumber,
   setStaffRolesContract,
   staffSchema,
   userSchema,
   type Grant,
 } from '@arzi/domain';
-import { z } from 'zod';
 import { defineCallable } from '../core/callable';
 import type { Server } from '../core/context';
-import { readRecord } from '../core/records';
+import { listRecords, readRecord } from '../core/records';
 import { requireGrant } from '../core/staff';
 import { storeGrants } from './storeGrants';
 
@@ -23,31 +24,47 @@ const TENANT_WIDE_ROLES: string[] = [
   SYSTEM_ROLES.tenantAdmin,
 ];
 
-async function findVerifiedAccount(
-  { auth }: Server,
-  typedContact: string,
-): Promise<{ uid: string; contact: string }> {
-  const phoneNumber = parseMobileNumber(typedContact);
-  const email = typedContact.toLowerCase();
-  if (phoneNumber === null && !z.email().safeParse(email).success) {
+function parseContact(text: string): string {
+  const contact = parseMobileNumber(text) ?? parseEmailAddress(text);
+  if (contact === null) {
     throw new ArziError(
       'invalid-request',
       'contact is neither an e-mail address nor a mobile number',
     );
   }
+  return contact;
+}
+
+/** The staff record comes first, so that an account cannot escape revocation by changing its contact. */
+async function findAccountUid(
+  server: Server,
+  tenantId: string,
+  contact: string,
+): Promise<string> {
+  const [staff] = await listRecords(
+    server,
+    createStaffByContactQuery(tenantId, contact),
+    staffSchema,
+  );
+  if (staff !== undefined) {
+    return staff.uid;
+  }
+  const isEmail = contact.includes('@');
   const [account] = (
-    await auth.getUsers([phoneNumber === null ? { email } : { phoneNumber }])
+    await server.auth.getUsers([
+      isEmail ? { email: contact } : { phoneNumber: contact },
+    ])
   ).users;
   if (account === undefined) {
     throw new ArziError('not-found', 'No account has this contact');
   }
-  if (phoneNumber === null && !account.emailVerified) {
+  if (isEmail && !account.emailVerified) {
     throw new ArziError(
       'contact-unverified',
       `Account ${account.uid} has not verified its e-mail address`,
     );
   }
-  return { uid: account.uid, contact: phoneNumber ?? email };
+  return account.uid;
 }
 
 async function requireValidGrant(
@@ -95,10 +112,8 @@ export const setStaffRoles = defineCallable(
       grants.map(grant => requireValidGrant(context, tenantId, grant)),
     );
 
-    const { uid, contact } = await findVerifiedAccount(
-      context,
-      request.contact,
-    );
+    const contact = parseContact(request.contact);
+    const uid = await findAccountUid(context, tenantId, contact);
     const [existingStaff, user] = await Promise.all([
       readRecord(context, `staff/${uid}`, staffSchema),
       readRecord(context, `users/${uid}`, userSchema),
