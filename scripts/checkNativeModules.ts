@@ -1,7 +1,7 @@
 import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { readReactNativeOutput, ROOT_DIRECTORY } from './reactNativeCli';
-import { PLATFORMS, type Platform } from './variants';
+import type { Platform } from './variants';
 
 interface CliConfig {
   dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
@@ -19,9 +19,7 @@ function isNativePackage(packageName: string): boolean {
   return readdirSync(directory).some(name => name.endsWith('.podspec'));
 }
 
-/** Describes each bundled native package that autolinking does not link. */
-export function findUnlinkedPackages(modulePaths: string[]): string[] {
-  const config: CliConfig = JSON.parse(readReactNativeOutput(['config']));
+function listNativePackages(modulePaths: string[]): string[] {
   const packageNames = new Set(
     modulePaths.flatMap(
       modulePath => PACKAGE_NAME_PATTERN.exec(modulePath)?.[1] ?? [],
@@ -29,13 +27,20 @@ export function findUnlinkedPackages(modulePaths: string[]): string[] {
   );
   // The native projects link React Native themselves.
   packageNames.delete('react-native');
-  return [...packageNames]
-    .filter(isNativePackage)
-    .flatMap(packageName =>
-      PLATFORMS.filter(
-        platform => !config.dependencies[packageName]?.platforms[platform],
-      ).map(platform => `${packageName} is not autolinked on ${platform}`),
-    );
+  return [...packageNames].filter(isNativePackage);
+}
+
+/** Describes each bundled native package that is not autolinked on its bundle's platform. */
+export function findUnlinkedPackages(
+  bundles: { platform: Platform; modulePaths: string[] }[],
+): string[] {
+  const config: CliConfig = JSON.parse(readReactNativeOutput(['config']));
+  const problems = bundles.flatMap(({ platform, modulePaths }) =>
+    listNativePackages(modulePaths)
+      .filter(name => !config.dependencies[name]?.platforms[platform])
+      .map(name => `${name} is not autolinked on ${platform}`),
+  );
+  return [...new Set(problems)];
 }
 
 /** Runs codegen for the app and its libraries, and checks the app's output. */

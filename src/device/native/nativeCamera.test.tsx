@@ -1,9 +1,15 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, renderHook, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AppState } from 'react-native';
-import { usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
+import {
+  useObjectOutput,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { nativeCamera } from './nativeCamera';
+// The extension bypasses the preset, which resolves the iOS file.
+import { useQrOutput as useAndroidQrOutput } from './useQrOutput.ts';
 
 jest.mock('react-native-blob-util', () =>
   require('../../../test/support/device/createBlobUtilMock').createBlobUtilMock(),
@@ -11,6 +17,8 @@ jest.mock('react-native-blob-util', () =>
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   CommonResolutions: {},
+  isScannedCode: object => object.type === 'qr',
+  useObjectOutput: jest.fn(),
   usePhotoOutput: jest.fn(),
   VisionCamera: {
     createDeviceFactory: jest.fn(),
@@ -90,9 +98,20 @@ test('downsizes a photo to 2000 pixels on its longer edge', async () => {
   expect(await ref.current.takePhoto()).toBe('file:///tmp/1500x2000.jpg');
 });
 
-test('reports only the frames that hold a code', async () => {
+test('reports only the frames that hold a code on iOS', async () => {
   const onScan = jest.fn();
   await renderWithCameras(<QrScannerView isActive onScan={onScan} />);
+  const [{ onObjectsScanned }] = useObjectOutput.mock.lastCall;
+
+  onObjectsScanned([]);
+  onObjectsScanned([{ type: 'qr', value: 'content' }]);
+
+  expect(onScan.mock.calls).toEqual([['content']]);
+});
+
+test('reports only the frames that hold a code on Android', () => {
+  const onScan = jest.fn();
+  renderHook(() => useAndroidQrOutput({ onScan }));
   const [{ onBarcodeScanned }] = useBarcodeScannerOutput.mock.lastCall;
 
   onBarcodeScanned([]);

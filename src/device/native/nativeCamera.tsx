@@ -13,10 +13,6 @@ import {
   type CameraDevice,
   type CameraOutput,
 } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type {
   CameraFailure,
   CameraViewProps,
@@ -25,8 +21,7 @@ import type {
 } from '../types';
 import { saveDownsizedJpeg } from './photoEncoding';
 import { toError } from './toError';
-
-const QR_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useQrOutput } from './useQrOutput';
 
 interface CameraPreviewProps {
   output: CameraOutput;
@@ -108,29 +103,13 @@ function CameraView({ ref, onUnavailable }: CameraViewProps) {
   );
 }
 
-function QrScannerView({
-  isActive,
-  onScan,
-  onUnavailable,
-}: QrScannerViewProps) {
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: QR_FORMATS,
-    // A signed QR is too dense for the preview resolution.
-    outputResolution: 'full',
-    onBarcodeScanned(barcodes) {
-      const content = barcodes[0]?.rawValue;
-      if (content) {
-        onScan(content);
-      }
-    },
-    onError: error => onUnavailable({ reason: 'failed', error }),
-  });
-
+function QrScannerView(props: QrScannerViewProps) {
+  const output = useQrOutput(props);
   return (
     <CameraPreview
       output={output}
-      isActive={isActive}
-      onUnavailable={onUnavailable}
+      isActive={props.isActive}
+      onUnavailable={props.onUnavailable}
     />
   );
 }
