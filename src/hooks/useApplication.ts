@@ -10,10 +10,12 @@ import { useMemo } from 'react';
 import { useLiveDocument } from './useLiveDocument';
 import type { Resource } from './useResource';
 
+/** Offline, an application that was only seen in a list opens from that list's copy. */
 export function useApplication(applicationId: string | null | undefined) {
   return useLiveDocument(
     applicationId ? `applications/${applicationId}` : null,
     applicationSchema,
+    { listItemId: applicationId ?? undefined },
   );
 }
 

@@ -26,13 +26,12 @@ async function removeAccountFiles({ storage, dependencies }: AccountScope) {
 /** Deletes the account on the server, then everything of it on this phone. */
 export function useDeleteAccount(onDeleted: () => void) {
   const scope = useAccountScope();
-  const { services, storage, dependencies } = scope;
+  const { services, storage } = scope;
   return useAction(async () => {
     await services.callables.call(deleteAccountContract, {});
     await services.auth.signOut();
     await removeAccountFiles(scope);
     await storage.destroy();
-    await dependencies.device.notifications.cancelAllNotifications();
     onDeleted();
   });
 }

@@ -6,7 +6,7 @@ import { useResource, type CacheOptions, type Resource } from './useResource';
 export function useLiveDocument<T>(
   path: string | null,
   schema: z.ZodType<T>,
-  cacheOptions?: CacheOptions,
+  cacheOptions?: CacheOptions & { listItemId?: string },
 ): Resource<T | null> {
   const { database } = useServices();
   return useResource({

@@ -1,5 +1,6 @@
 import { getLocalFileName, type FileRef } from '@arzi/domain';
 import { useCallback, useEffect } from 'react';
+import type { DeviceFiles } from '../device/types';
 import { getSavedPdfName } from '../stores/documentStore';
 import { useAppCore, useDevice, useServices } from './useAppCore';
 
@@ -27,20 +28,21 @@ export function useLocalCopy() {
   );
 }
 
+export async function removeTemporaryCopies(files: DeviceFiles) {
+  const names = await files.listNames();
+  await Promise.all(
+    names
+      .filter(name => name.startsWith(TEMPORARY_PREFIX))
+      .map(name => files.removeFile(name)),
+  );
+}
+
 /** Removes the temporary copies that earlier sessions left. Call it once per session. */
 export function useTemporaryCopyCleanUp(): void {
   const { device, crashReporter } = useAppCore().dependencies;
 
   useEffect(() => {
-    async function removeCopies() {
-      const names = await device.files.listNames();
-      await Promise.all(
-        names
-          .filter(name => name.startsWith(TEMPORARY_PREFIX))
-          .map(name => device.files.removeFile(name)),
-      );
-    }
-    removeCopies().catch(error =>
+    removeTemporaryCopies(device.files).catch(error =>
       crashReporter.record(error, { source: 'documents' }),
     );
   }, [device, crashReporter]);

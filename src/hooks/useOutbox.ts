@@ -1,17 +1,29 @@
+import type { Contract, RequestOf } from '@arzi/domain';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import type { ItemOptions } from '../stores/outbox/createOutbox';
 import type { OutboxItem } from '../stores/outbox/outboxItem';
 import { useAccountScope } from './useAppCore';
 import { useAppNavigation } from './useAppNavigation';
 
 export function useOutbox() {
-  return useAccountScope().outbox;
+  const { outbox } = useAccountScope();
+  const navigation = useAppNavigation();
+  return {
+    ...outbox,
+    /** A refusal that arrives after the user has left the screen stays in the outbox. */
+    send: <C extends Contract>(
+      contract: C,
+      request: RequestOf<C>,
+      itemOptions: ItemOptions,
+    ) => outbox.send(contract, request, itemOptions, navigation.isFocused),
+  };
 }
 
 /** The account's items, or only those of `groupKey`. */
 export function useOutboxItems(groupKey?: string): OutboxItem[] {
   return useStore(
-    useOutbox().store,
+    useAccountScope().outbox.store,
     useShallow(({ items }) =>
       items.filter(
         item => groupKey === undefined || item.groupKey === groupKey,

@@ -84,7 +84,7 @@ export function usePushRegistration() {
 /** Shows and acknowledges the account's pushes, and opens the one that the user presses. */
 export function usePushMessages(audience: Audience) {
   const { t } = useTranslation('alerts');
-  const { dependencies, services, session } = useAppCore();
+  const { dependencies, services } = useAppCore();
   const { device, push } = dependencies;
   const { uid } = useSession();
   const { openAlert } = useAlertActions();
@@ -124,15 +124,5 @@ export function usePushMessages(audience: Audience) {
   useEffect(
     () => device.notifications.subscribeToPress(data => openPressed(data)),
     [device],
-  );
-
-  // The next person on a shared phone must not find this account's alerts in the tray.
-  useEffect(
-    () => () => {
-      if (session.getState().account?.uid !== uid) {
-        device.notifications.cancelAllNotifications().catch(reportError);
-      }
-    },
-    [device, session, uid],
   );
 }

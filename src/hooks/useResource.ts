@@ -1,4 +1,4 @@
-import type { ArziError } from '@arzi/domain';
+import { ArziError } from '@arzi/domain';
 import {
   useCallback,
   useContext,
@@ -9,9 +9,18 @@ import {
 } from 'react';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
-import { createLiveStore, type Watch } from '../stores/liveStore';
+import {
+  createLiveStore,
+  type LiveSource,
+  type Watch,
+} from '../stores/liveStore';
 import { AccountScopeContext, useAppCore, useIsOnline } from './useAppCore';
 import { useErrorMessage } from './useErrorMessage';
+
+const OFFLINE_ERROR = new ArziError(
+  'offline',
+  'The data is not cached and the server is unreachable',
+);
 
 export interface Resource<T> {
   /** Undefined until the cache or the server has answered. */
@@ -33,7 +42,8 @@ export interface CacheOptions {
   isPublic?: boolean;
 }
 
-interface ResourceOptions<T> extends CacheOptions {
+interface ResourceOptions<T>
+  extends CacheOptions, Pick<LiveSource<T>, 'listItemId'> {
   /** Identifies the data. Null suspends the hook. */
   cacheKey: string | null;
   schema: z.ZodType<T>;
@@ -45,7 +55,7 @@ interface ResourceOptions<T> extends CacheOptions {
 /** The base of every cached read. */
 export function useResource<T>(options: ResourceOptions<T>): Resource<T> {
   const { cacheKey, watchKey, isPublic } = options;
-  const { publicCache, reportStorageError } = useAppCore();
+  const { publicCache, reportStorageError, session } = useAppCore();
   const scope = useContext(AccountScopeContext);
   const cache = scope && !isPublic ? scope.cache : publicCache;
   const isOnline = useIsOnline();
@@ -66,16 +76,25 @@ export function useResource<T>(options: ResourceOptions<T>): Resource<T> {
               cache,
               cacheKey,
               schema: latestOptions.current.schema,
+              listItemId: latestOptions.current.listItemId,
               onCacheError: reportStorageError,
             },
       ),
     [cache, cacheKey, reportStorageError],
   );
+  // A read that was denied to a token without a new role succeeds with the next token.
+  const claimsKey = useStore(session, ({ account }) =>
+    isPublic ? undefined : JSON.stringify(account?.claims),
+  );
   useEffect(
     () => start(latestOptions.current.watch),
-    [start, watchKey, refreshCount],
+    [start, watchKey, refreshCount, claimsKey],
   );
-  const { data, savedAt, isSynced, error } = useStore(store);
+  const state = useStore(store);
+  const { data, savedAt, isSynced, isCacheRead } = state;
+  const isReachable = isOnline && !state.isUnreachable;
+  const isUnavailable = isCacheRead && data === undefined && !isReachable;
+  const error = state.error ?? (isUnavailable ? OFFLINE_ERROR : null);
 
   return useMemo(() => {
     const isWaiting = cacheKey !== null && !isSynced && !error;
@@ -83,7 +102,7 @@ export function useResource<T>(options: ResourceOptions<T>): Resource<T> {
       data,
       savedAt,
       isLoading: isWaiting && data === undefined,
-      isUpdating: isWaiting && data !== undefined && isOnline,
+      isUpdating: isWaiting && data !== undefined && isReachable,
       isOffline: !isOnline,
       error,
       errorMessage: error ? getErrorMessage(error) : undefined,
@@ -96,6 +115,7 @@ export function useResource<T>(options: ResourceOptions<T>): Resource<T> {
     isSynced,
     error,
     isOnline,
+    isReachable,
     getErrorMessage,
     refresh,
   ]);

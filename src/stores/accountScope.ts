@@ -8,7 +8,7 @@ import { createScopedStorage, type ScopedStorage } from './scopedStorage';
 /** Everything that belongs to one signed-in account. It ends at sign-out. */
 export interface AccountScope extends Pick<
   AppCore,
-  'dependencies' | 'services' | 'connectivity'
+  'dependencies' | 'services' | 'connectivity' | 'publicCache'
 > {
   uid: string;
   storage: ScopedStorage;
@@ -21,7 +21,7 @@ export interface AccountScope extends Pick<
 }
 
 export function createAccountScope(
-  { dependencies, services, connectivity }: AppCore,
+  { dependencies, services, connectivity, publicCache }: AppCore,
   uid: string,
   outboxHandlers: OutboxHandler[],
 ): AccountScope {
@@ -42,10 +42,10 @@ export function createAccountScope(
       await services.auth.assertSignedInAs(uid);
       return services.callables.callByName(contractName, request);
     },
-    async onEvent(event) {
+    async onCompleted(item, response) {
       await outboxHandlers
-        .find(handler => handler.contractName === event.item.contractName)
-        ?.handleEvent(event, scope);
+        .find(handler => handler.contractName === item.contractName)
+        ?.completeItem(item, response, scope);
     },
     onError: error => crashReporter.record(error, { source: 'outbox' }),
   });
@@ -55,6 +55,7 @@ export function createAccountScope(
     dependencies,
     services,
     connectivity,
+    publicCache,
     storage,
     cache: createCache(storage, clock),
     outbox,

@@ -33,10 +33,22 @@ export function createAppCore(dependencies: AppDependencies) {
     }
   }
 
+  /** The next person on a shared phone must not find the previous account's alerts. */
+  function clearNotifications() {
+    device.notifications
+      .cancelAllNotifications()
+      .catch(error => crashReporter.record(error, { source: 'push' }));
+  }
+
   function startCore(): Unsubscribe {
     preferences.getState().loadPreferences().catch(reportStorageError);
     const subscriptions = [
       device.connectivity.subscribe(applyConnectivity),
+      session.subscribe(({ account }, { account: previousAccount }) => {
+        if (previousAccount && previousAccount.uid !== account?.uid) {
+          clearNotifications();
+        }
+      }),
       session.getState().startSession(),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -29,6 +29,26 @@ it('returns a value with its time after a restart', async () => {
   });
 });
 
+it('finds a document in a stored list', async () => {
+  const cache = openCache();
+  await cache.write('list', [{ id: 'first' }, { id: 'second' }]);
+  expect(cache.peekListItem('second', z.object({ id: z.string() }))).toEqual({
+    value: { id: 'second' },
+    savedAt: NOW,
+  });
+});
+
+it('removes only the entries that refer to an id', async () => {
+  const cache = openCache();
+  await cache.write('a', 'about walk-in-1');
+  await cache.write('b', 'about walk-in-2');
+  await cache.removeReferences('walk-in-1');
+  expect([await readValue('a'), await readValue('b')]).toEqual([
+    undefined,
+    'about walk-in-2',
+  ]);
+});
+
 it("does not return another scope's value", async () => {
   await openCache('first').write('a', 'text');
   expect(await readValue('a', 'second')).toBeUndefined();

@@ -65,6 +65,19 @@ export function createCache(
     return entriesInMemory.get(key) as CacheEntry<T> | undefined;
   }
 
+  /** The newest copy of a document in the lists that `peek` can return. */
+  function peekListItem<T>(id: string, itemSchema: z.ZodType<T>) {
+    let newestEntry: CacheEntry<T> | undefined;
+    for (const { value: list, savedAt } of entriesInMemory.values()) {
+      const item = Array.isArray(list) && list.find(other => other?.id === id);
+      const value = item ? itemSchema.safeParse(item).data : undefined;
+      if (value !== undefined && savedAt > (newestEntry?.savedAt ?? '')) {
+        newestEntry = { value, savedAt };
+      }
+    }
+    return newestEntry;
+  }
+
   async function read<T>(key: string, valueSchema: z.ZodType<T>) {
     const entrySchema = z.object({
       formatVersion: z.literal(CACHE_FORMAT_VERSION),
@@ -106,5 +119,18 @@ export function createCache(
     await storage.remove(getStorageKey(key));
   }
 
-  return { peek, read, write, remove };
+  /** Removes every entry whose key or value contains `id`. */
+  async function removeReferences(id: string) {
+    const keys = [...(await loadIndex()).keys()];
+    await Promise.all(
+      keys.map(async key => {
+        const entry = await storage.read(getStorageKey(key), z.unknown());
+        if (JSON.stringify([key, entry]).includes(id)) {
+          await remove(key);
+        }
+      }),
+    );
+  }
+
+  return { peek, peekListItem, read, write, remove, removeReferences };
 }

@@ -11,7 +11,6 @@ import { RootStack } from '../stack';
 import type { PendingLink } from '../usePendingLink';
 import { alertsFeature } from './alertsFeature';
 import { documentsFeature } from './documentsFeature';
-import { identityFeature } from './identityFeature';
 import { reportsFeature } from './reportsFeature';
 import { tasksFeature } from './tasksFeature';
 import { WorkflowTabs } from './WorkflowTabs';
@@ -19,7 +18,6 @@ import { WorkflowTabs } from './WorkflowTabs';
 export const WORKFLOW_FEATURES = [
   tasksFeature,
   reportsFeature,
-  identityFeature,
   alertsFeature,
   documentsFeature,
 ];

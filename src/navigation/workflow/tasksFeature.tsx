@@ -8,6 +8,7 @@ import {
 } from '../../stores/bulkReportStore';
 import { getDecisionDrafts } from '../../stores/decisionDrafts';
 import { defineOutboxHandler } from '../../stores/outbox/outboxHandler';
+import { removeAttachedFiles } from '../../stores/removeAttachedFiles';
 import type { Feature } from '../feature';
 import { RootStack } from '../stack';
 
@@ -21,8 +22,10 @@ export const tasksFeature: Feature = {
   ),
   outboxHandlers: [
     defineOutboxHandler(decideApplicationContract, {
-      onCompleted: ({ applicationId }, _response, scope) =>
-        getDecisionDrafts(scope).removeDraft(applicationId),
+      async onCompleted({ applicationId, formData }, _response, scope) {
+        await getDecisionDrafts(scope).removeDraft(applicationId);
+        await removeAttachedFiles(scope, formData);
+      },
       onOpen: ({ applicationId }, navigation) =>
         navigation.navigate('TaskDetail', { applicationId }),
     }),

@@ -16,7 +16,14 @@ const CONFLICT = new ArziError(
   'expectedRevision is stale',
 );
 
-let device, connectivity, callByName, uploadFile, onEvent, outbox, stopOutbox;
+let device,
+  connectivity,
+  callByName,
+  uploadFile,
+  onCompleted,
+  outbox,
+  stopOutbox;
+let isCallerVisible;
 
 function startOutbox() {
   outbox = createOutbox({
@@ -26,7 +33,7 @@ function startOutbox() {
     connectivity,
     callByName,
     uploadFile,
-    onEvent,
+    onCompleted,
     onError: jest.fn(),
   });
   stopOutbox = outbox.startSending();
@@ -38,7 +45,8 @@ function restartOutbox() {
 }
 
 function send(request, groupKey = request, files = []) {
-  return outbox.send(contract, request, { label: request, groupKey, files });
+  const itemOptions = { label: request, groupKey, files };
+  return outbox.send(contract, request, itemOptions, () => isCallerVisible);
 }
 
 async function setOnline(isOnline) {
@@ -51,11 +59,12 @@ const listItems = () => outbox.store.getState().items;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  isCallerVisible = true;
   device = createFakeDevice();
   connectivity = createConnectivityStore();
   callByName = jest.fn(async (_name, request) => `${request} done`);
   uploadFile = jest.fn(async () => {});
-  onEvent = jest.fn(async () => {});
+  onCompleted = jest.fn(async () => {});
   startOutbox();
 });
 afterEach(() => {
@@ -72,6 +81,26 @@ describe('online', () => {
     callByName.mockRejectedValueOnce(CONFLICT);
     await expect(send('a')).rejects.toBe(CONFLICT);
     expect(listItems()).toEqual([]);
+  });
+
+  it('keeps a refusal that arrives after the caller has left its screen', async () => {
+    isCallerVisible = false;
+    callByName.mockRejectedValueOnce(CONFLICT);
+    await expect(send('a')).rejects.toBe(CONFLICT);
+    expect(listItems()).toMatchObject([{ status: 'refused' }]);
+  });
+
+  it('does not make a caller wait behind an item that has failed', async () => {
+    callByName.mockRejectedValueOnce(OFFLINE);
+    await send('a');
+    callByName.mockReturnValue(new Promise(() => {}));
+    expect(await send('b')).toEqual({ status: 'queued' });
+  });
+
+  it('does not call for an item that is discarded during its upload', async () => {
+    uploadFile.mockImplementation(() => outbox.discardItem(listItems()[0]));
+    await send('a', 'a', [{ id: 'first' }]);
+    expect(listRequests()).toEqual([]);
   });
 
   it('doubles the delay between retries', async () => {
@@ -125,8 +154,9 @@ describe('offline', () => {
   it('reports a completion in the background', async () => {
     await send('a');
     await setOnline(true);
-    expect(onEvent).toHaveBeenCalledWith(
-      expect.objectContaining({ type: 'completed', response: 'a done' }),
+    expect(onCompleted).toHaveBeenCalledWith(
+      expect.objectContaining({ request: 'a' }),
+      'a done',
     );
   });
 

@@ -33,7 +33,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 /** A persisted queue of calls. A request may be sent twice, so it must be idempotent. */
 export function createOutbox(options: OutboxOptions) {
-  const { storage, clock, createId, connectivity, onEvent, onError } = options;
+  const { storage, clock, createId, connectivity, onError } = options;
   const outboxItems = createOutboxItems(storage);
   const { store, saveItem, removeItem } = outboxItems;
   const sender = createOutboxSender(outboxItems, options);
@@ -77,14 +77,18 @@ export function createOutbox(options: OutboxOptions) {
 
   return {
     store,
-    /** Rejects with the `ArziError` when the server refuses while the caller waits. */
+    /**
+     * Rejects with the `ArziError` when the server refuses while the caller waits.
+     * The refused item is kept unless `canShowRefusal` returns true.
+     */
     async send<C extends Contract>(
       contract: C,
       request: RequestOf<C>,
       itemOptions: ItemOptions,
+      canShowRefusal: () => boolean,
     ): Promise<SendResult<ResponseOf<C>>> {
       const id = await addItem(contract.name, request, itemOptions, 'pending');
-      const outcome = await sender.waitForOutcome(id);
+      const outcome = await sender.waitForOutcome(id, canShowRefusal);
       if (outcome.status === 'refused') {
         throw outcome.error;
       }
@@ -108,7 +112,6 @@ export function createOutbox(options: OutboxOptions) {
     },
     async discardItem(item: OutboxItem) {
       await removeItem(item.id);
-      await onEvent({ type: 'discarded', item }).catch(onError);
       void sender.drainItems();
     },
     startSending(): Unsubscribe {

@@ -1,11 +1,15 @@
-import type { ArziError, Contract, RequestOf, ResponseOf } from '@arzi/domain';
+import type { Contract, RequestOf, ResponseOf } from '@arzi/domain';
 import type { AppNavigation } from '../../navigation/stack';
 import type { AccountScope } from '../accountScope';
-import type { OutboxEvent, OutboxItem } from './outboxItem';
+import type { OutboxItem } from './outboxItem';
 
 export interface OutboxHandler {
   contractName: string;
-  handleEvent(event: OutboxEvent, scope: AccountScope): unknown;
+  completeItem(
+    item: OutboxItem,
+    response: unknown,
+    scope: AccountScope,
+  ): unknown;
   openItem?(item: OutboxItem, navigation: AppNavigation): void;
 }
 
@@ -16,12 +20,6 @@ interface Callbacks<C extends Contract> {
     response: ResponseOf<C>,
     scope: AccountScope,
   ): unknown;
-  onRefused?(
-    request: RequestOf<C>,
-    error: ArziError,
-    scope: AccountScope,
-  ): unknown;
-  onDiscarded?(request: RequestOf<C>, scope: AccountScope): unknown;
   /** Opens the screen that fixes a refused item or resumes a deferred one. */
   onOpen?(request: RequestOf<C>, navigation: AppNavigation): void;
 }
@@ -29,23 +27,16 @@ interface Callbacks<C extends Contract> {
 /** Declares how a feature reacts to its outbox items, also after a restart. */
 export function defineOutboxHandler<C extends Contract>(
   contract: C,
-  { onCompleted, onRefused, onDiscarded, onOpen }: Callbacks<C>,
+  { onCompleted, onOpen }: Callbacks<C>,
 ): OutboxHandler {
   return {
     contractName: contract.name,
-    handleEvent(event, scope) {
-      const request = event.item.request as RequestOf<C>;
-      switch (event.type) {
-        case 'completed': {
-          const response = contract.response.parse(event.response);
-          return onCompleted?.(request, response as ResponseOf<C>, scope);
-        }
-        case 'refused':
-          return onRefused?.(request, event.error, scope);
-        case 'discarded':
-          return onDiscarded?.(request, scope);
-      }
-    },
+    completeItem: (item, response, scope) =>
+      onCompleted?.(
+        item.request as RequestOf<C>,
+        contract.response.parse(response) as ResponseOf<C>,
+        scope,
+      ),
     openItem:
       onOpen &&
       ((item, navigation) => onOpen(item.request as RequestOf<C>, navigation)),

@@ -1,9 +1,4 @@
-import {
-  ERROR_CODES,
-  fileRefSchema,
-  formatVersionSchema,
-  type ArziError,
-} from '@arzi/domain';
+import { ERROR_CODES, fileRefSchema, formatVersionSchema } from '@arzi/domain';
 import { z } from 'zod';
 
 export const outboxItemSchema = z.object({
@@ -29,12 +24,6 @@ export const outboxItemSchema = z.object({
 });
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
-
-export type OutboxEvent = { item: OutboxItem } & (
-  | { type: 'completed'; response: unknown }
-  | { type: 'refused'; error: ArziError }
-  | { type: 'discarded' }
-);
 
 export function isBlocked(item: OutboxItem, items: OutboxItem[]): boolean {
   return items.some(

@@ -1,11 +1,7 @@
 import type { ArziError, ErrorCode, FileRef } from '@arzi/domain';
 import { toArziError } from '../../services/serviceErrors';
 import type { ConnectivityStore } from '../connectivityStore';
-import {
-  findNextSendableItem,
-  type OutboxEvent,
-  type OutboxItem,
-} from './outboxItem';
+import { findNextSendableItem, type OutboxItem } from './outboxItem';
 import type { createOutboxItems } from './outboxItems';
 
 const TRANSIENT_ERROR_CODES: ErrorCode[] = [
@@ -20,35 +16,48 @@ export interface SenderOptions {
   connectivity: ConnectivityStore;
   uploadFile(file: FileRef): Promise<unknown>;
   callByName(contractName: string, request: unknown): Promise<unknown>;
-  onEvent(event: OutboxEvent): Promise<void>;
+  onCompleted(item: OutboxItem, response: unknown): Promise<void>;
   onError(error: unknown): void;
 }
 
-export type Outcome =
+type Outcome =
   | { status: 'sent'; response: unknown }
   | { status: 'refused'; error: ArziError }
   | { status: 'queued' };
 
+interface Waiter {
+  resolve(outcome: Outcome): void;
+  canShowRefusal(): boolean;
+}
+
 /** Sends items one at a time, and backs off after a transient failure. */
 export function createOutboxSender(
   { store, saveItem, removeItem }: ReturnType<typeof createOutboxItems>,
-  { connectivity, uploadFile, callByName, onEvent, onError }: SenderOptions,
+  { connectivity, uploadFile, callByName, onCompleted, onError }: SenderOptions,
 ) {
-  const resolversByItemId = new Map<string, (outcome: Outcome) => void>();
+  const waitersByItemId = new Map<string, Waiter>();
   let isEnabled = false;
   let isDraining = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function resolveOutcome(itemId: string, outcome: Outcome) {
-    resolversByItemId.get(itemId)?.(outcome);
-    resolversByItemId.delete(itemId);
+    waitersByItemId.get(itemId)?.resolve(outcome);
+    waitersByItemId.delete(itemId);
   }
 
-  async function attemptItem(item: OutboxItem): Promise<Outcome> {
+  function isDiscarded(item: OutboxItem) {
+    return !store.getState().items.some(({ id }) => id === item.id);
+  }
+
+  /** Resolves to null when `item` is discarded during an upload. */
+  async function attemptItem(item: OutboxItem): Promise<Outcome | null> {
     try {
       for (const [index, file] of item.files.entries()) {
         await uploadFile(file);
+        if (isDiscarded(item)) {
+          return null;
+        }
         await saveItem({ ...item, files: item.files.slice(index + 1) });
       }
       const response = await callByName(item.contractName, item.request);
@@ -61,11 +70,11 @@ export function createOutboxSender(
     }
   }
 
-  /** A refusal that a screen is waiting for is shown there, so its item is not kept. */
+  /** A refusal that the waiting screen shows is not kept as an item. */
   async function recordRefusal(item: OutboxItem, error: ArziError) {
-    await onEvent({ type: 'refused', item, error }).catch(onError);
     const refusal = { code: error.code, details: error.details };
-    await (resolversByItemId.has(item.id)
+    const isShown = waitersByItemId.get(item.id)?.canShowRefusal();
+    await (isShown || isDiscarded(item)
       ? removeItem(item.id)
       : saveItem({ ...item, status: 'refused', refusal }));
   }
@@ -80,8 +89,7 @@ export function createOutboxSender(
     if (outcome.status === 'refused') {
       await recordRefusal(item, outcome.error);
     } else if (outcome.status === 'sent') {
-      const { response } = outcome;
-      await onEvent({ type: 'completed', item, response }).catch(onError);
+      await onCompleted(item, outcome.response).catch(onError);
       await removeItem(item.id);
     }
     resolveOutcome(item.id, outcome);
@@ -103,6 +111,9 @@ export function createOutboxSender(
       for (let item = findItemToSend(); item; item = findItemToSend()) {
         store.setState({ sendingItemId: item.id, isRetryScheduled: false });
         const outcome = await attemptItem(item);
+        if (outcome === null) {
+          continue;
+        }
         if (outcome.status === 'queued') {
           scheduleRetry();
           break;
@@ -116,17 +127,24 @@ export function createOutboxSender(
     }
     isDraining = false;
     store.setState({ sendingItemId: null });
-    for (const itemId of resolversByItemId.keys()) {
+    for (const itemId of waitersByItemId.keys()) {
       resolveOutcome(itemId, { status: 'queued' });
     }
   }
 
   return {
     drainItems,
-    /** Resolves to `queued` when sending stops before the item has an answer. */
-    waitForOutcome(itemId: string) {
+    /**
+     * Resolves to `queued` when sending stops before the item has an answer, and at once
+     * behind an item that has already failed, whose next attempt may last until its timeout.
+     */
+    waitForOutcome(itemId: string, canShowRefusal: () => boolean) {
       return new Promise<Outcome>(resolve => {
-        resolversByItemId.set(itemId, resolve);
+        if (failureCount > 0 && findItemToSend()?.id !== itemId) {
+          resolve({ status: 'queued' });
+        } else {
+          waitersByItemId.set(itemId, { resolve, canShowRefusal });
+        }
         void drainItems();
       });
     },
