@@ -16,6 +16,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a word that is wider than its row breaks instead of overflowing. */
+[dir='auto'] {
+  min-width: 0;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body > div[style*='safe-area-inset'] {
   padding: 44px 0 28px !important;
@@ -82,4 +87,10 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 }
 .large-text [data-testid='tab-bar'] [dir='auto'] {
   zoom: 1 !important;
+}
+.large-text [data-testid='banner-illustration'] {
+  display: none;
+}
+.large-text [data-testid='banner-illustration'] ~ [role='heading'] {
+  margin-right: 0;
 }

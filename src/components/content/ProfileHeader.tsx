@@ -23,7 +23,7 @@ export function ProfileHeader({ name, details = [], children }: Props) {
             {detail}
           </Text>
         ))}
-        {children}
+        {children && <View style={styles.badge}>{children}</View>}
       </View>
     </View>
   );
@@ -34,7 +34,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
-    padding: SPACING.screen,
+    padding: SPACING.lg,
     borderWidth: 1,
     borderColor: tints.amber.background,
     borderRadius: RADIUS.feature,
@@ -49,4 +49,5 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     backgroundColor: colors.accent,
   },
   identity: { flex: 1, gap: 2 },
+  badge: { marginTop: SPACING.xs },
 }));

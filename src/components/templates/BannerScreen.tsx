@@ -44,6 +44,7 @@ export function BannerScreen({
         {hasIllustration && (
           <View
             aria-hidden
+            testID="banner-illustration"
             style={[styles.illustration, search && styles.aboveSearch]}
           >
             <BuildingIllustration />

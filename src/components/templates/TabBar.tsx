@@ -98,11 +98,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   group: { flex: 1, flexDirection: 'row' },
-  trailing: { paddingLeft: SPACING.sm, paddingRight: SPACING.md },
+  trailing: { paddingLeft: SPACING.sm, paddingRight: SPACING.lg },
   scanButton: {
     width: 60,
     height: 60,
     marginTop: -SPACING.screen,
+    marginHorizontal: -SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 4,

@@ -6,22 +6,25 @@ import {
 } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   OtpInput,
   ResultScreen,
+  Row,
   Stack,
   Text,
   useToast,
 } from '../../../components';
 import { useAction, useServices } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
+import { SPACING } from '../../../theme';
 import { formatMobile } from './formatMobile';
 import { ResendOtpButton } from './ResendOtpButton';
 
 export function EnterOtpScreen({ route, navigation }: ScreenProps<'EnterOtp'>) {
   const { mobile, purpose } = route.params;
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const { auth, callables } = useServices();
   const showToast = useToast();
   const [code, setCode] = useState('');
@@ -51,9 +54,18 @@ export function EnterOtpScreen({ route, navigation }: ScreenProps<'EnterOtp'>) {
       tone="attention"
       icon="chatbubble-ellipses-outline"
       title={t('otp.title')}
-      message={t('otp.sentTo', { mobile: formatMobile(mobile) })}
+      message={t('otp.sentTo')}
       onBack={navigation.goBack}
     >
+      <Row gap="sm" isWrapping style={styles.recipient}>
+        <Text variant="bodyStrong">{formatMobile(mobile)}</Text>
+        <Button
+          variant="link"
+          label={t('common:change')}
+          accessibilityLabel={t('otp.changeNumber')}
+          onPress={navigation.goBack}
+        />
+      </Row>
       <Stack gap="lg">
         <OtpInput
           label={t('otp.label')}
@@ -72,12 +84,11 @@ export function EnterOtpScreen({ route, navigation }: ScreenProps<'EnterOtp'>) {
           onPress={() => verify.run(code)}
         />
         <ResendOtpButton mobile={mobile} onSent={() => changeCode('')} />
-        <Button
-          variant="link"
-          label={t('otp.changeNumber')}
-          onPress={navigation.goBack}
-        />
       </Stack>
     </ResultScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  recipient: { justifyContent: 'center', marginTop: -SPACING.xl },
+});

@@ -42,16 +42,16 @@ export function PasswordForm() {
         onPress={submit}
       />
       <Button
-        variant="secondary"
-        label={t('register.title')}
-        onPress={() => navigation.navigate('Register')}
-      />
-      <Button
         variant="link"
         label={t('reset.link')}
         onPress={() =>
           navigation.navigate('ResetPassword', { email: getValues('email') })
         }
+      />
+      <Button
+        variant="secondary"
+        label={t('register.title')}
+        onPress={() => navigation.navigate('Register')}
       />
     </>
   );
