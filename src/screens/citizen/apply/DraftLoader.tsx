@@ -17,6 +17,7 @@ import {
 import { useDraftStore } from '../../../hooks/useDrafts';
 import { ResourceFallback } from '../../shared/status/ResourceFallback';
 import { RestartPrompt } from './RestartPrompt';
+import { useSubmitResult } from './review/useSubmitResult';
 
 export interface LoadedDraft {
   draft: Draft;
@@ -36,10 +37,8 @@ export function DraftLoader({ draftId, children }: Props) {
   const navigation = useAppNavigation();
   const { store } = useDraftStore();
   const draft = useStore(store, state => state.recordsById[draftId]?.draft);
-  const isInTransition = useStore(
-    store,
-    state => !state.isLoaded || draftId in state.submitResults,
-  );
+  const isLoaded = useStore(store, state => state.isLoaded);
+  const isSubmitted = useSubmitResult(draftId) !== undefined;
   const listedService = useCatalogue().servicesById.get(draft?.serviceId ?? '');
   // The outbox can open a draft of another tenant than the catalogue's.
   const unlistedService = useLiveDocument(
@@ -53,7 +52,7 @@ export function DraftLoader({ draftId, children }: Props) {
   if (!draft) {
     return (
       <Screen onBack={navigation.goBack}>
-        {isInTransition ? (
+        {!isLoaded || isSubmitted ? (
           <Skeleton />
         ) : (
           <EmptyState

@@ -24,7 +24,11 @@ export function EditBeneficiaryScreen({
   const [dialog, setDialog] = useState<'remove' | 'leave' | null>(null);
 
   // `popTo` is not a Back action, so it passes the guard below.
-  const closeScreen = () => navigation.popTo('Beneficiaries');
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigation.popTo('Beneficiaries');
+    }
+  }
   usePreventRemove(isEdited, ({ data }) => {
     if (isBackAction(data.action)) {
       setDialog('leave');

@@ -33,7 +33,9 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>) {
     if (await submit.run({ applicationId, rating, comment: input.comment })) {
       await input.remove();
       showToast(t('feedback.thanks'));
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   }
 

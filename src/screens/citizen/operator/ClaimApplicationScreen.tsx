@@ -30,7 +30,9 @@ export function ClaimApplicationScreen({
     const response = claimCode && (await claim.run({ claimCode }));
     if (response) {
       showToast(t('claim.done'));
-      navigation.replace('Tracker', response);
+      if (navigation.isFocused()) {
+        navigation.replace('Tracker', response);
+      }
     }
   });
 

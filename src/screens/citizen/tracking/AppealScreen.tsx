@@ -88,7 +88,11 @@ function AppealForm({ application, serviceVersion }: LoadedApplication) {
     if (response) {
       await input.remove();
       showToast(t('history.appeal'));
-      navigation.replace('Tracker', { applicationId: response.application.id });
+      if (navigation.isFocused()) {
+        navigation.replace('Tracker', {
+          applicationId: response.application.id,
+        });
+      }
     }
   }
 

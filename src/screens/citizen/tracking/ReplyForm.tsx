@@ -88,7 +88,9 @@ export function ReplyForm({ input, ...loaded }: Props) {
     if (status === 'sent') {
       showToast(t('reply.sent'));
     }
-    navigation.popTo('Tracker', { applicationId: application.id });
+    if (navigation.isFocused()) {
+      navigation.popTo('Tracker', { applicationId: application.id });
+    }
   });
 
   return (

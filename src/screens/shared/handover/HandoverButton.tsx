@@ -1,8 +1,4 @@
-import {
-  MAX_NAME_LENGTH,
-  recordHandoverContract,
-  type Application,
-} from '@arzi/domain';
+import { MAX_NAME_LENGTH, type Application } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,7 +7,7 @@ import {
   TextField,
   useToast,
 } from '../../../components';
-import { useCall } from '../../../hooks';
+import { useHandover } from '../../../hooks/useHandover';
 import { ActionError } from '../signIn/ActionError';
 
 interface Props {
@@ -23,7 +19,7 @@ interface Props {
 export function HandoverButton({ application, variant, onHandedOver }: Props) {
   const { t } = useTranslation('operator');
   const showToast = useToast();
-  const handover = useCall(recordHandoverContract);
+  const handover = useHandover();
   const [isOpen, setIsOpen] = useState(false);
   const [recipientName, setRecipientName] = useState(application.applicantName);
   const isNameEmpty = recipientName.trim() === '';

@@ -37,7 +37,9 @@ export function EnterOtpScreen({ route, navigation }: ScreenProps<'EnterOtp'>) {
     } else {
       await callables.call(addMobileContract, proof);
       showToast(t('addMobile.added'));
-      navigation.popToTop();
+      if (navigation.isFocused()) {
+        navigation.popToTop();
+      }
     }
   });
 

@@ -57,6 +57,9 @@ export function BulkResultScreen({
           staff &&
           findActingGrant(staff, application),
       );
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (firstTask) {
       navigation.replace('BulkAction', {
         action,

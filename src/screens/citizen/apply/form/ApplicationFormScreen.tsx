@@ -1,9 +1,12 @@
 import type { FormValues } from '@arzi/domain';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useOutboxItems } from '../../../../hooks';
 import { useDraftStore } from '../../../../hooks/useDrafts';
 import { isBackAction } from '../../../../navigation/isBackAction';
 import type { ScreenProps } from '../../../../navigation/stack';
 import { DraftLoader, type LoadedDraft } from '../DraftLoader';
+import { resetToResult } from '../review/resetToResult';
 import { FormPages } from './FormPages';
 
 type Props = ScreenProps<'ApplicationForm'>;
@@ -31,6 +34,16 @@ export function ApplicationFormScreen(props: Props) {
   const { navigation, route } = props;
   const { draftId } = route.params;
   const { store, discardDraft } = useDraftStore();
+
+  // An edit made while the submit is pending would never reach the server.
+  const isPending = useOutboxItems(draftId)[0]?.status === 'pending';
+  useFocusEffect(
+    useCallback(() => {
+      if (isPending) {
+        resetToResult(navigation, 'SubmitQueued', { draftId });
+      }
+    }, [isPending, navigation, draftId]),
+  );
 
   // Somebody who only looked at the form is left with no draft.
   useEffect(

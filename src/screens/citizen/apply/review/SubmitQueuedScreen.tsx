@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button, EmptyState, Screen } from '../../../../components';
 import { useOutboxItems } from '../../../../hooks';
-import { useDraftStore } from '../../../../hooks/useDrafts';
 import type { ScreenProps } from '../../../../navigation/stack';
 import { StatusBanner } from '../../../shared/status/StatusBanner';
-import { resetToResult } from './resetToResult';
+import { useSubmitResult } from './useSubmitResult';
 
 /** Waits for a queued submit. It has no application number until the server gives one. */
 export function SubmitQueuedScreen({
@@ -18,16 +16,11 @@ export function SubmitQueuedScreen({
   const { t } = useTranslation('apply');
   const isFocused = useIsFocused();
   const [outboxItem] = useOutboxItems(draftId);
-  const result = useStore(
-    useDraftStore().store,
-    state => state.submitResults[draftId],
-  );
+  const result = useSubmitResult(draftId);
   const isPending = outboxItem?.status === 'pending';
 
   useEffect(() => {
-    if (isFocused && result) {
-      resetToResult(navigation, 'Acknowledgement', result);
-    } else if (isFocused && !isPending) {
+    if (isFocused && !result && !isPending) {
       navigation.replace('Review', { draftId });
     }
   }, [isFocused, result, isPending, navigation, draftId]);

@@ -24,6 +24,7 @@ interface Submission {
   signatureId: string | undefined;
 }
 
+/** `DraftLoader` opens the acknowledgement once the server has accepted the draft. */
 export function useSubmitDraft(
   { draft, service }: LoadedDraft,
   onRefused: (refusal: SubmitRefusal) => void,
@@ -61,14 +62,8 @@ export function useSubmitDraft(
   return useAction(async (submission: Submission) => {
     try {
       const result = await sendRequest(submission);
-      if (result.status === 'queued') {
+      if (result.status === 'queued' && navigation.isFocused()) {
         resetToResult(navigation, 'SubmitQueued', { draftId: draft.id });
-      } else {
-        const { application, claimCode } = result.response;
-        resetToResult(navigation, 'Acknowledgement', {
-          applicationId: application.id,
-          claimCode: claimCode ?? undefined,
-        });
       }
     } catch (error) {
       onRefused(
