@@ -1,5 +1,6 @@
 // Packages that ship ES modules, JSX or TypeScript and need a transform.
 const ES_MODULE_PACKAGES = [
+  '@exodus',
   '@marcbachmann',
   '@noble',
   '@scure',

@@ -4,6 +4,7 @@ import XMLHttpRequest from 'xhr2';
 
 const realFetch = global.fetch;
 const droppedCallableNames = new Set();
+const releasesByCallableName = new Map();
 let isConnected = true;
 
 export function setConnected(nextIsConnected) {
@@ -15,17 +16,32 @@ export function dropNextResponse(callableName) {
   droppedCallableNames.add(callableName);
 }
 
+/** Delays the next call of `callableName` until the returned function is called. */
+export function holdNextRequest(callableName) {
+  let releaseRequest;
+  releasesByCallableName.set(
+    callableName,
+    new Promise(resolve => (releaseRequest = resolve)),
+  );
+  return releaseRequest;
+}
+
 export function resetNetwork() {
   isConnected = true;
   droppedCallableNames.clear();
+  releasesByCallableName.clear();
 }
 
 async function fetchIfConnected(url, options) {
   if (!isConnected) {
     throw new TypeError('Network request failed');
   }
+  const callableName = String(url).split('/').at(-1);
+  const release = releasesByCallableName.get(callableName);
+  releasesByCallableName.delete(callableName);
+  await release;
   const response = await realFetch(url, options);
-  if (droppedCallableNames.delete(String(url).split('/').at(-1))) {
+  if (droppedCallableNames.delete(callableName)) {
     throw new TypeError('Network request failed');
   }
   return response;
