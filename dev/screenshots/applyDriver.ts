@@ -49,8 +49,19 @@ export async function createApplyDriver(
       language,
     );
 
+  const serviceName = localizeText(service.name, language);
+  const getServiceCard = () =>
+    page.getByRole('button', { name: serviceName }).last();
+
+  // The list is virtualised, so a row far down exists only after a search.
+  async function openService() {
+    await page.getByLabel(t('catalogue:searchServices')).fill(serviceName);
+    await getServiceCard().click();
+  }
+
   return {
     values,
+    getServiceCard,
     getButton,
     getLabel,
     press: (key: string) => getButton(t(key)).click(),
@@ -85,7 +96,8 @@ export async function createApplyDriver(
       };
       await remoteCommands.mergeDocument(getDraftPath(uid, draft.id), draft);
     },
-    openApp: () => open({ variant: 'citizen', login: uid, tenant: 'mh' }),
+    openApp: () =>
+      open({ variant: 'citizen', login: uid, tenant: service.tenantId }),
     async openDraft() {
       await page
         .getByRole('tab', { name: t('common:tabs.applications') })
@@ -94,11 +106,9 @@ export async function createApplyDriver(
         .getByText(t('apply:draft.state.draft'), { exact: true })
         .click();
     },
+    openService,
     async pressApply() {
-      await page
-        .getByRole('button', { name: localizeText(service.name, language) })
-        .last()
-        .click();
+      await openService();
       await getButton(t('catalogue:apply')).click();
     },
   };

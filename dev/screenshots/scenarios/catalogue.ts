@@ -36,6 +36,10 @@ export const scenarios: Scenario[] = [
         .scrollIntoViewIfNeeded();
       await capture('service-detail-steps');
 
+      await openAppLink(context, 'services/mh-unknown');
+      await page.getByText(t('errors:not-found')).waitFor();
+      await capture('service-detail-missing');
+
       await openAppLink(context, 'services/mh-caste');
       await page.getByText(t('catalogue:keepReady')).waitFor();
       await capture('service-detail-in-person');

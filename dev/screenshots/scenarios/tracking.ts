@@ -175,15 +175,4 @@ export const scenarios: Scenario[] = [
       await capture('applications-search');
     },
   },
-  {
-    name: 'applications-empty',
-    async run({ open, page, t, capture }) {
-      await open({ variant: 'citizen', login: 'tn-designer', tenant: 'tn' });
-      await page
-        .getByRole('tab', { name: t('common:tabs.applications') })
-        .click();
-      await page.getByText(t('tracking:list.empty.all.title')).waitFor();
-      await capture('applications-empty');
-    },
-  },
 ];

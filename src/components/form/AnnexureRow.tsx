@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks';
 import { useFormat } from '../../i18n';
+import { joinDetails } from '../../i18n/joinDetails';
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { Icon } from '../basics/Icon';
-import { Row } from '../basics/layout';
 import { TintedIcon } from '../basics/TintedIcon';
 import { Touchable } from '../basics/Touchable';
 import { CardText } from '../content/CardText';
@@ -17,41 +17,58 @@ interface Props extends PropsWithChildren {
   title?: string;
   /** Shown after the size. */
   status?: string;
+  isUploaded?: boolean;
   /** Replaces the chevron. */
   actions?: ReactNode;
 }
 
 /** An attached file. A tap opens it in the viewer. */
-export function AnnexureRow({ file, title, status, actions, children }: Props) {
+export function AnnexureRow({
+  file,
+  title,
+  status,
+  isUploaded,
+  actions,
+  children,
+}: Props) {
   const styles = useStyles();
   const { t } = useTranslation('form');
   const format = useFormat();
   const navigation = useAppNavigation();
   const isPdf = file.contentType === 'application/pdf';
-  const details = [title && file.name, format.fileSize(file.size), status];
+  // An attached file is named after its field, which `title` usually repeats.
+  const fileName =
+    title && !file.name.startsWith(title) ? file.name : undefined;
 
   return (
     <View style={styles.card}>
-      <Row gap="xs">
+      <View style={styles.row}>
         <Touchable
           aria-label={t('file.view', { name: title ?? file.name })}
           onPress={() => navigation.navigate('FileViewer', { file, title })}
           style={styles.file}
         >
-          <TintedIcon
-            icon={isPdf ? 'document-text' : 'image'}
-            tint={isPdf ? 'red' : 'blue'}
-          />
+          <View>
+            <TintedIcon
+              icon={isPdf ? 'document-text' : 'image'}
+              tint={isPdf ? 'red' : 'blue'}
+            />
+            {isUploaded && (
+              <View style={styles.uploadedMark}>
+                <Icon name="checkmark-circle" size={20} color="success" />
+              </View>
+            )}
+          </View>
           <CardText
             title={title ?? file.name}
-            caption={details.filter(Boolean).join(' · ')}
+            caption={joinDetails(fileName, format.fileSize(file.size), status)}
           />
           {!actions && (
             <Icon name="chevron-forward" size={20} color="placeholder" />
           )}
         </Touchable>
         {actions}
-      </Row>
+      </View>
       {children}
     </View>
   );
@@ -64,6 +81,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  uploadedMark: {
+    position: 'absolute',
+    right: -SPACING.xs,
+    bottom: -SPACING.xs,
+    borderRadius: RADIUS.full,
     backgroundColor: colors.surface,
   },
   file: {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccountStore, useErrorMessage, useIsOnline } from '../../hooks';
 import { getUploadStore } from '../../stores/uploadStore';
-import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
 import { ProgressBar } from '../content/ProgressBar';
 import { Notice } from '../states/Notice';
@@ -37,11 +36,9 @@ export function AttachedFile({ file, label, onReplace, onRemove }: Props) {
     <AnnexureRow
       file={file}
       status={t(`file.status.${status}`)}
+      isUploaded={status === 'uploaded'}
       actions={
         <>
-          {status === 'uploaded' && (
-            <Icon name="checkmark-circle" size={22} color="success" />
-          )}
           <IconButton
             icon="swap-horizontal"
             color="secondaryText"

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { Modal, View } from 'react-native';
 import type { CameraHandle } from '../../device/types';
 import { useAction, useDevice } from '../../hooks';
+import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 import { Button } from '../basics/Button';
 import { InverseSurface } from '../basics/InverseSurface';
 import { Text } from '../basics/Text';
@@ -22,6 +23,7 @@ export function CameraModal({
   onUnavailable,
   onClose,
 }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation('form');
   const { CameraView } = useDevice().camera;
   const cameraRef = useRef<CameraHandle>(null);
@@ -60,10 +62,22 @@ export function CameraModal({
       >
         <InverseSurface style={styles.preview}>
           <CameraView ref={cameraRef} onUnavailable={onUnavailable} />
+          <View style={styles.pageOutline} />
         </InverseSurface>
       </Screen>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ preview: { flex: 1 } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  preview: { flex: 1 },
+  pageOutline: {
+    position: 'absolute',
+    inset: SPACING.xl,
+    pointerEvents: 'none',
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    borderRadius: RADIUS.card,
+  },
+}));

@@ -1,5 +1,6 @@
-import type { FormField } from '@arzi/domain';
+import { formatFieldValue, type FormField } from '@arzi/domain';
 import type { TextInputProps } from 'react-native';
+import { useFormat } from '../../i18n';
 import { TextField } from '../inputs/TextField';
 import type { ControlProps } from './fieldProps';
 
@@ -39,6 +40,12 @@ export function TextControl({
   onBlur,
   inputRef,
 }: ControlProps) {
+  const { language } = useFormat();
+  // A prefilled mobile number is stored without spaces.
+  const text =
+    field.type === 'mobile'
+      ? formatFieldValue(field, value, language)
+      : String(value ?? '');
   return (
     <TextField
       {...getInputProps(field)}
@@ -47,7 +54,7 @@ export function TextControl({
       hint={hint}
       error={error}
       prefix={field.numberFormat === 'rupees' ? '₹' : undefined}
-      value={String(value ?? '')}
+      value={text}
       onChangeText={onChange}
       onBlur={onBlur}
     />

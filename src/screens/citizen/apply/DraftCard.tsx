@@ -46,7 +46,7 @@ export function DraftCard({ draft, replacesScreen }: Props) {
   const submitState = outboxItem?.status === 'refused' ? 'refused' : 'pending';
   const state = outboxItem ? submitState : 'draft';
   const { route, ...badgeProps } = STATES[state];
-  const title = format.localize(service?.name ?? {}) || t('draft.state.draft');
+  const title = format.localize(service?.name) || t('draft.state.draft');
   const beneficiaryName =
     draft.values[version?.beneficiary?.nameKey ?? ''] || draft.walkIn?.name;
   const canDiscard = state !== 'pending';

@@ -18,6 +18,7 @@ import {
 } from '../../../hooks';
 import { useDrafts, useDraftStore } from '../../../hooks/useDrafts';
 import { useFormat } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 import {
   getIncomingPdfStore,
   type PdfTarget,
@@ -67,9 +68,10 @@ function DraftTargets({ draft, onSelect }: DraftTargetsProps) {
           key={field.key}
           icon="attach"
           title={localize(field.label)}
-          subtitle={[localize(service?.name ?? {}), beneficiaryName]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails(
+            localize(service?.name),
+            beneficiaryName?.toString(),
+          )}
           caption={draft.values[field.key] ? t('pdf.replaces') : undefined}
           onPress={() => selectField(field, pageIndex)}
         />

@@ -8,6 +8,7 @@ import {
 } from '../../../components';
 import { useBeneficiaries } from '../../../hooks/useBeneficiaries';
 import { useFormat } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ResourceMarker } from '../../shared/status/ResourceMarker';
 import { StatusBanner } from '../../shared/status/StatusBanner';
@@ -42,12 +43,10 @@ export function BeneficiariesScreen({
             icon="person"
             tint="blue"
             title={beneficiary.name}
-            subtitle={[
+            subtitle={joinDetails(
               beneficiary.dob && format.calendarDate(beneficiary.dob),
               beneficiary.gender && t(`account:gender.${beneficiary.gender}`),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             onPress={() =>
               navigation.navigate('EditBeneficiary', { beneficiary })
             }

@@ -42,6 +42,10 @@ function ServiceDetail({ service }: { service: Service }) {
     sharing.shareText(`${name}\n${url}`),
   );
 
+  function openApplyScreen() {
+    navigation.navigate('Apply', { serviceId: service.id });
+  }
+
   return (
     <HeroScreen
       title={name}
@@ -87,9 +91,7 @@ function ServiceDetail({ service }: { service: Service }) {
         <Button
           label={t('apply')}
           isDisabled={!service.active || isInPersonOnly}
-          onPress={() =>
-            navigation.navigate('Apply', { serviceId: service.id })
-          }
+          onPress={openApplyScreen}
         />
       }
     >
@@ -109,6 +111,7 @@ function ServiceDetail({ service }: { service: Service }) {
           icon="storefront"
           title={t('inPerson.title')}
           message={t('inPerson.message')}
+          action={{ label: t('inPerson.action'), onPress: openApplyScreen }}
         />
       )}
       {service.description && (

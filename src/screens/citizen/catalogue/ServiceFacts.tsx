@@ -35,8 +35,8 @@ export function ServiceFacts({ service, serviceVersion }: Props) {
         },
         {
           icon: 'finger-print-outline',
-          label: t('facts.proofs'),
-          value: proofs.join(', ') || t('facts.noProof'),
+          label: t(proofs.length > 0 ? 'facts.proofs' : 'facts.identityCheck'),
+          value: proofs.join('\n') || t('facts.noProof'),
         },
       ]}
     />

@@ -1,7 +1,7 @@
-import type { Application } from '@arzi/domain';
+import { hasSameName, type Application } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
 import { KeyValueList, ReferenceCard, useToast } from '../../../components';
-import { useDevice } from '../../../hooks';
+import { useDevice, useSession } from '../../../hooks';
 import { useFormat } from '../../../i18n';
 
 export function ApplicationNumberCard({
@@ -13,6 +13,12 @@ export function ApplicationNumberCard({
   const format = useFormat();
   const { sharing } = useDevice();
   const showToast = useToast();
+  const { profile } = useSession();
+  const isForSelf = profile && hasSameName(profile, application.beneficiary);
+  const beneficiaryRow = {
+    label: t('facts.beneficiary'),
+    value: application.beneficiary.name,
+  };
 
   function copyNumber() {
     sharing.copyText(application.number);
@@ -41,10 +47,7 @@ export function ApplicationNumberCard({
             label: t('facts.service'),
             value: format.localize(application.serviceName),
           },
-          {
-            label: t('facts.beneficiary'),
-            value: application.beneficiary.name,
-          },
+          ...(isForSelf ? [] : [beneficiaryRow]),
           {
             label: t('facts.submitted'),
             value: format.calendarDate(application.submittedOn),

@@ -2,8 +2,8 @@ import { getStep } from '@arzi/domain';
 import { Quote } from '../../../components';
 import { useClock } from '../../../hooks';
 import { useFormat } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 import type { LoadedApplication } from './ApplicationLoader';
-import { joinDetails } from './joinDetails';
 import { useWorkflowNames } from './useWorkflowNames';
 
 /** What the office has written: its open question, a step's instructions or the reason for a rejection. */

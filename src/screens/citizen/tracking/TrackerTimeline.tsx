@@ -19,9 +19,9 @@ import {
 } from '../../../components';
 import { useAppNavigation, useLiveQuery } from '../../../hooks';
 import { useFormat } from '../../../i18n';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { SPACING } from '../../../theme';
 import type { LoadedApplication } from './ApplicationLoader';
-import { joinDetails } from './joinDetails';
 import { useWorkflowNames } from './useWorkflowNames';
 
 function ReceiptLink({ documentId }: { documentId: string }) {

@@ -1,7 +1,7 @@
 import type { WorkflowStep } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n';
-import { joinDetails } from './joinDetails';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useTenantDirectory } from './useTenantDirectory';
 
 /** Names in the user's language. An unknown name is empty, never an id. */

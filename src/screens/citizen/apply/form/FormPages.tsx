@@ -2,15 +2,7 @@ import { compileForm, listFormPages, type FormValues } from '@arzi/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import {
-  Button,
-  Notice,
-  ProgressBar,
-  Row,
-  Screen,
-  Stack,
-  Text,
-} from '../../../../components';
+import { Button, Notice, Screen } from '../../../../components';
 import {
   FileSuggestionsContext,
   FormFields,
@@ -24,6 +16,7 @@ import { StatusBanner } from '../../../shared/status/StatusBanner';
 import type { LoadedDraft } from '../DraftLoader';
 import { FeeTotal } from '../FeeTotal';
 import { BeneficiaryChips } from './BeneficiaryChips';
+import { PageProgress } from './PageProgress';
 import { SavedMarker } from './SavedMarker';
 import { useFileSuggestions } from './useFileSuggestions';
 import { usePageNavigation } from './usePageNavigation';
@@ -53,10 +46,6 @@ export function FormPages(props: Props) {
   const hasSaveFailed = useStore(store, state => state.hasSaveFailed);
   const fileSuggestions = useFileSuggestions(draft.walkIn !== null);
 
-  const progressLabel = t('form.progress', {
-    number: position + 1,
-    total: pageCount,
-  });
   const namesBeneficiary = page?.fields.some(
     ({ key }) => key === version.beneficiary?.nameKey,
   );
@@ -78,24 +67,11 @@ export function FormPages(props: Props) {
         </>
       }
     >
-      <Stack gap="sm">
-        <Row isSpread isWrapping gap="sm">
-          <Text role="heading" variant="subheading">
-            {page?.title ? localize(page.title) : t('form:details')}
-          </Text>
-          {pageCount > 1 && (
-            <Text variant="small" color="secondaryText">
-              {progressLabel}
-            </Text>
-          )}
-        </Row>
-        {pageCount > 1 && (
-          <ProgressBar
-            progress={(position + 1) / pageCount}
-            label={progressLabel}
-          />
-        )}
-      </Stack>
+      <PageProgress
+        title={localize(page?.title) || t('form:details')}
+        pageNumber={position + 1}
+        pageCount={pageCount}
+      />
       {hasSaveFailed && <Notice tone="error" message={t('form.saveFailed')} />}
       {draft.hasConflict && (
         <Notice

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../../components';
 import { useDraftStore } from '../../../../hooks/useDrafts';
-import { SPACING } from '../../../../theme';
+import { MAX_PINNED_FONT_SCALE, SPACING } from '../../../../theme';
 
 /** A phone while the latest change is only on this phone, and a cloud once it is synced. */
 export function SavedMarker({ draftId }: { draftId: string }) {
@@ -24,7 +24,12 @@ export function SavedMarker({ draftId }: { draftId: string }) {
         size={18}
         color="success"
       />
-      <Text variant="caption" color="secondaryText">
+      <Text
+        testID="pinned-text"
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {t('form.saved')}
       </Text>
     </View>
@@ -36,6 +41,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
   },
 });

@@ -140,7 +140,7 @@ export function ReviewPage(props: Props) {
       <Checkbox
         label={t(
           draft.walkIn ? 'review.walkInDeclaration' : 'review.declaration',
-          { department: localize(department?.name ?? {}) },
+          { department: localize(department?.name) },
         )}
         isChecked={isDeclared}
         onChange={setIsDeclared}

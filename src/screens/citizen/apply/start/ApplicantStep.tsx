@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ListCard, Screen, Text } from '../../../../components';
+import { ListCard, Screen } from '../../../../components';
+import { StepHeading } from './StepHeading';
 
 interface Props {
   title: string;
@@ -12,9 +13,7 @@ export function ApplicantStep({ title, onSelect, onBack }: Props) {
   const { t } = useTranslation('apply');
   return (
     <Screen title={title} onBack={onBack}>
-      <Text role="heading" variant="title">
-        {t('applicant.title')}
-      </Text>
+      <StepHeading title={t('applicant.title')} />
       <ListCard
         icon="people"
         title={t('applicant.walkIn')}

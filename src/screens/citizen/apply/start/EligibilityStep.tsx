@@ -8,10 +8,10 @@ import {
   Screen,
   SelectableCard,
   Stack,
-  Text,
 } from '../../../../components';
 import { OptionRow } from '../../../../components/form';
 import { useFormat } from '../../../../i18n';
+import { StepHeading } from './StepHeading';
 
 interface Props {
   title: string;
@@ -49,12 +49,10 @@ export function EligibilityStep({ title, version, onEligible, onBack }: Props) {
         />
       }
     >
-      <Stack gap="xs">
-        <Text role="heading" variant="title">
-          {t('eligibility.title')}
-        </Text>
-        <Text color="secondaryText">{t('eligibility.message')}</Text>
-      </Stack>
+      <StepHeading
+        title={t('eligibility.title')}
+        message={t('eligibility.message')}
+      />
       {questions.map(({ id, question, eligibleAnswer, explanation }) => (
         <Stack key={id} gap="sm">
           <Field

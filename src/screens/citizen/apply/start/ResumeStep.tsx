@@ -1,9 +1,10 @@
 import type { Application, Draft } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, Stack, Text } from '../../../../components';
+import { Button, Screen } from '../../../../components';
 import { useAppNavigation, useOutboxItems } from '../../../../hooks';
 import { DraftCard } from '../DraftCard';
 import { DuplicateNotice } from '../DuplicateNotice';
+import { StepHeading } from './StepHeading';
 
 interface Props {
   title: string;
@@ -32,6 +33,11 @@ export function ResumeStep({
       onBack={onBack}
       footer={
         <>
+          <Button
+            label={t('resume.startNew')}
+            variant={latestDraft ? 'secondary' : 'primary'}
+            onPress={onStartNew}
+          />
           {latestDraft && (
             <Button
               label={t('resume.resume')}
@@ -42,22 +48,13 @@ export function ResumeStep({
               }
             />
           )}
-          <Button
-            label={t('resume.startNew')}
-            variant={latestDraft ? 'secondary' : 'primary'}
-            onPress={onStartNew}
-          />
         </>
       }
     >
-      <Stack gap="xs">
-        <Text role="heading" variant="title">
-          {t(latestDraft ? 'resume.title' : 'resume.againTitle')}
-        </Text>
-        <Text color="secondaryText">
-          {t(latestDraft ? 'resume.message' : 'resume.againMessage')}
-        </Text>
-      </Stack>
+      <StepHeading
+        title={t(latestDraft ? 'resume.title' : 'resume.againTitle')}
+        message={t(latestDraft ? 'resume.message' : 'resume.againMessage')}
+      />
       {drafts.map(draft => (
         <DraftCard key={draft.id} draft={draft} replacesScreen />
       ))}

@@ -6,15 +6,10 @@ import {
 } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Field,
-  Screen,
-  SectionTitle,
-  SelectableCard,
-} from '../../../../components';
+import { Button, Field, Screen, SelectableCard } from '../../../../components';
 import { FormFields, OptionRow } from '../../../../components/form';
 import { usePersonForm } from '../usePersonForm';
+import { StepHeading } from './StepHeading';
 
 interface Props {
   title: string;
@@ -56,7 +51,7 @@ export function WalkInStep({
       scrollRef={form.scrollRef}
       footer={<Button label={t('common:continue')} onPress={continueIfValid} />}
     >
-      <SectionTitle title={t('applicant.walkIn')} />
+      <StepHeading title={t('applicant.walkIn')} />
       <FormFields form={form} />
       <Field label={t('applicant.mode')}>
         <OptionRow label={t('applicant.mode')}>
