@@ -11,6 +11,7 @@ import { randomUUID } from 'node:crypto';
 import { remoteCommands } from '../commands/remoteCommands';
 import { createSampleValues } from '../seed/catalogue/sampleValues';
 import type { ScenarioContext } from './scenario';
+import { createScreenDriver } from './screenDriver';
 
 const SAMPLE_FILE = {
   id: 'sample-file',
@@ -22,10 +23,12 @@ const SAMPLE_FILE = {
 
 /** Drives the apply flow of one service as `uid`, whose drafts it first removes. */
 export async function createApplyDriver(
-  { page, t, language, open }: ScenarioContext,
+  context: ScenarioContext,
   serviceId: string,
   uid = 'citizen2',
 ) {
+  const { page, t, language, open } = context;
+  const driver = createScreenDriver(context);
   await remoteCommands.deleteCollection(`users/${uid}/drafts`);
   const service = serviceSchema.parse(
     await remoteCommands.readDocument(`services/${serviceId}`),
@@ -41,8 +44,6 @@ export async function createApplyDriver(
     file: SAMPLE_FILE,
   });
 
-  const getButton = (name: string) =>
-    page.getByRole('button', { name, exact: true }).last();
   const getLabel = (key: string) =>
     localizeText(
       version.fields.find(field => field.key === key)?.label,
@@ -60,12 +61,16 @@ export async function createApplyDriver(
   }
 
   return {
+    ...driver,
     values,
     getServiceCard,
-    getButton,
+    /** A file field's buttons are named `<action>: <field label>`. */
+    getFileButton: (actionKey: string, fieldKey: string) =>
+      page.getByRole('button', {
+        name: `${t(actionKey)}: ${getLabel(fieldKey)}`,
+        exact: true,
+      }),
     getLabel,
-    press: (key: string) => getButton(t(key)).click(),
-    waitForText: (key: string) => page.getByText(t(key)).last().waitFor(),
     waitForPage: (number: number) =>
       page
         .getByText(
@@ -99,17 +104,13 @@ export async function createApplyDriver(
     openApp: () =>
       open({ variant: 'citizen', login: uid, tenant: service.tenantId }),
     async openDraft() {
-      await page
-        .getByRole('tab', { name: t('common:tabs.applications') })
-        .click();
-      await page
-        .getByText(t('apply:draft.state.draft'), { exact: true })
-        .click();
+      await driver.openTab('applications');
+      await driver.getText('apply:draft.state.draft').click();
     },
     openService,
     async pressApply() {
       await openService();
-      await getButton(t('catalogue:apply')).click();
+      await driver.press('catalogue:apply');
     },
   };
 }

@@ -1,4 +1,4 @@
 /** Joins the parts that are known into one line. */
-export function joinDetails(...parts: (string | undefined)[]): string {
+export function joinDetails(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }

@@ -8,6 +8,8 @@ const APPLICANT = {
   mobile: '+919000000002',
 } as const;
 
+export const seedApplicationCount = 0;
+
 // A park ticket has one page and needs no file.
 export const scenarios: Scenario[] = [
   { name: 'acknowledgement-unpaid', uid: 'citizen2', draft: {} },
@@ -30,7 +32,6 @@ export const scenarios: Scenario[] = [
     await driver.press('common:continue');
     await context.page.getByRole('checkbox').click();
     await driver.press('apply:review.submit');
-    await driver.waitForText('tracking:acknowledgement.title');
-    await context.capture(name);
+    await driver.captureOnText('tracking:acknowledgement.title', name);
   },
 }));

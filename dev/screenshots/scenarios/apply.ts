@@ -3,6 +3,8 @@ import { getLogin } from '../../seed/logins';
 import { createApplyDriver } from '../applyDriver';
 import type { Scenario } from '../scenario';
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'apply-income',
@@ -32,8 +34,7 @@ export const scenarios: Scenario[] = [
       await driver.press('common:continue');
       await driver.waitForPage(2);
       await driver.press('common:continue');
-      await driver.waitForText('form:required.number');
-      await capture('form-error');
+      await driver.captureOnText('form:required.number', 'form-error');
       await page
         .getByLabel(driver.getLabel('income'), { exact: true })
         .fill(String(income));
@@ -43,39 +44,33 @@ export const scenarios: Scenario[] = [
       await driver.press('common:continue');
       await driver.waitForPage(4);
       await capture('form-documents');
-      const pressTile = (source: string, key: string) =>
-        driver
-          .getButton(`${t(`form:file.${source}`)}: ${driver.getLabel(key)}`)
-          .click();
-      await pressTile('pdf', 'incomeProof');
-      await driver.waitForText('form:file.waitingForPdf');
-      await capture('form-waiting-for-pdf');
+      await driver.getFileButton('form:file.pdf', 'incomeProof').click();
+      await driver.captureOnText(
+        'form:file.waitingForPdf',
+        'form-waiting-for-pdf',
+      );
       for (const key of ['incomeProof', 'declaration']) {
-        await pressTile('camera', key);
-        await driver.waitForText('form:camera.hint');
-        await capture('form-camera');
+        await driver.getFileButton('form:file.camera', key).click();
+        await driver.captureOnText('form:camera.hint', 'form-camera');
         await driver.press('form:camera.takePhoto');
-        await driver
-          .getButton(`${t('common:remove')}: ${driver.getLabel(key)}`)
-          .waitFor();
+        await driver.getFileButton('common:remove', key).waitFor();
       }
       await driver.press('common:continue');
-      await driver.waitForText('apply:review.title');
-      await capture('review');
+      await driver.captureOnText('apply:review.title', 'review');
       await driver.press('apply:review.sign');
-      await driver.waitForText('apply:review.declarationRequired');
-      await capture('review-unsigned');
+      await driver.captureOnText(
+        'apply:review.declarationRequired',
+        'review-unsigned',
+      );
       await page.getByRole('checkbox').click();
       await driver.press('apply:review.sign');
       await page
         .frameLocator('iframe')
         .getByRole('button', { name: 'Sign' })
         .click();
-      await driver.waitForText('apply:review.signed');
-      await capture('review-signed');
+      await driver.captureOnText('apply:review.signed', 'review-signed');
       await driver.press('apply:review.submit');
-      await driver.waitForText('apply:review.refused');
-      await capture('review-refused');
+      await driver.captureOnText('apply:review.refused', 'review-refused');
     },
   },
   {
@@ -88,19 +83,19 @@ export const scenarios: Scenario[] = [
       await driver.openDraft();
       await driver.waitForText('apply:conflict.message');
       await page.context().setOffline(true);
-      await driver.waitForText('common:offline');
-      await capture('form-offline-conflict');
+      await driver.captureOnText('common:offline', 'form-offline-conflict');
       for (const pageNumber of [1, 2, 3]) {
         await driver.waitForPage(pageNumber);
         await driver.press('common:continue');
       }
       await page.getByRole('checkbox').click();
       await driver.press('apply:review.submit');
-      await driver.waitForText('apply:queued.message');
-      await capture('submit-queued');
+      await driver.captureOnText('apply:queued.message', 'submit-queued');
       await driver.press('apply:queued.action');
-      await driver.waitForText('apply:draft.state.pending');
-      await capture('applications-queued');
+      await driver.captureOnText(
+        'apply:draft.state.pending',
+        'applications-queued',
+      );
     },
   },
   {
@@ -111,16 +106,13 @@ export const scenarios: Scenario[] = [
       await driver.storeDraft({ version: 1 });
       await driver.openApp();
       await driver.openDraft();
-      await driver.waitForText('apply:restart.action');
-      await capture('draft-restart');
+      await driver.captureOnText('apply:restart.action', 'draft-restart');
       await driver.press('common:back');
-      await page.getByRole('tab', { name: t('common:tabs.services') }).click();
+      await driver.openTab('services');
       await driver.pressApply();
-      await driver.waitForText('apply:resume.title');
-      await capture('draft-resume');
+      await driver.captureOnText('apply:resume.title', 'draft-resume');
       await driver.press('apply:draft.discard');
-      await driver.waitForText('apply:draft.discardTitle');
-      await capture('draft-discard');
+      await driver.captureOnText('apply:draft.discardTitle', 'draft-discard');
       await driver.press('common:cancel');
       await driver.press('apply:resume.startNew');
       await page
@@ -140,8 +132,7 @@ export const scenarios: Scenario[] = [
       });
       await driver.openApp();
       await driver.pressApply();
-      await driver.waitForText('apply:duplicate.title');
-      await capture('apply-duplicate');
+      await driver.captureOnText('apply:duplicate.title', 'apply-duplicate');
       await driver.press('apply:resume.startNew');
       await page
         .getByRole('radio', { name: t('common:yes'), exact: true })
@@ -151,8 +142,10 @@ export const scenarios: Scenario[] = [
         await driver.waitForPage(pageNumber);
         await driver.press('common:continue');
       }
-      await driver.waitForText('form:file.savedEarlier');
-      await capture('form-earlier-documents');
+      await driver.captureOnText(
+        'form:file.savedEarlier',
+        'form-earlier-documents',
+      );
     },
   },
   {
@@ -160,16 +153,14 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const driver = await createApplyDriver(
         context,
-        'mh-income',
+        'mh-death',
         'mh-operator',
       );
       await driver.openApp();
       await driver.pressApply();
-      await driver.waitForText('apply:applicant.title');
-      await context.capture('apply-for-whom');
+      await driver.captureOnText('apply:applicant.title', 'apply-for-whom');
       await context.page.getByText(context.t('apply:applicant.walkIn')).click();
-      await driver.waitForText('apply:person.mobileHint');
-      await context.capture('apply-walk-in');
+      await driver.captureOnText('apply:person.mobileHint', 'apply-walk-in');
     },
   },
   {
@@ -179,21 +170,20 @@ export const scenarios: Scenario[] = [
       const driver = await createApplyDriver(context, 'mh-birth');
       await remoteCommands.deleteCollection('users/citizen2/beneficiaries');
       await driver.openApp();
-      await page.getByRole('tab', { name: t('common:tabs.profile') }).click();
+      await driver.openTab('profile');
       await driver.press('account:profile.beneficiaries');
-      await driver.waitForText('apply:beneficiaries.emptyTitle');
-      await capture('saved-people-empty');
+      await driver.captureOnText(
+        'apply:beneficiaries.emptyTitle',
+        'saved-people-empty',
+      );
       await driver.press('apply:beneficiaries.add');
-      await page
-        .getByLabel(t('apply:person.name'), { exact: true })
-        .fill('Meera Jadhav');
-      await page
-        .getByLabel(t('apply:person.dob'), { exact: true })
-        .fill('05061968');
+      await driver.fill('apply:person.name', 'Meera Jadhav');
+      await driver.fill('apply:person.dob', '05061968');
       await page.getByRole('radio').first().click();
       await capture('saved-person');
       await driver.press('common:save');
-      await driver.getButton(t('apply:beneficiaries.add')).waitFor();
+      await driver.getButton('apply:beneficiaries.add').waitFor();
+      await page.getByText('Meera Jadhav').waitFor();
       await capture('saved-people');
     },
   },

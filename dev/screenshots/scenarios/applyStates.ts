@@ -12,6 +12,8 @@ function dropPdf(page: Page) {
   });
 }
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'apply-incoming-pdf',
@@ -23,12 +25,11 @@ export const scenarios: Scenario[] = [
       await driver.openDraft();
       await driver.waitForPage(1);
       await dropPdf(page);
-      await driver.waitForText('apply:pdf.replaces');
-      await capture('pdf-chooser');
+      await driver.captureOnText('apply:pdf.replaces', 'pdf-chooser');
 
       await page.route('**/files/*', route => route.fulfill({ status: 500 }));
       await page.getByText(t('apply:pdf.replaces')).first().click();
-      await driver.waitForText('form:file.status.failed');
+      await page.getByText(t('form:file.status.failed')).waitFor();
       await capture('form-upload-failed');
     },
   },
@@ -41,8 +42,7 @@ export const scenarios: Scenario[] = [
       await driver.openDraft();
       await driver.waitForPage(1);
       await remoteCommands.deleteCollection('users/citizen2/drafts');
-      await driver.waitForText('apply:draft.missingTitle');
-      await context.capture('draft-missing');
+      await driver.captureOnText('apply:draft.missingTitle', 'draft-missing');
     },
   },
   {
@@ -52,8 +52,7 @@ export const scenarios: Scenario[] = [
       await driver.openApp();
       await driver.openService();
       await driver.press('catalogue:inPerson.action');
-      await driver.waitForText('apply:notOffered.offices');
-      await context.capture('apply-in-person');
+      await driver.captureOnText('apply:notOffered.offices', 'apply-in-person');
     },
   },
   {
@@ -66,8 +65,10 @@ export const scenarios: Scenario[] = [
       await driver.getServiceCard().waitFor();
       await context.capture('services-tamil-nadu');
       await driver.openService();
-      await driver.waitForText('catalogue:keepReady');
-      await context.capture('service-detail-tamil-nadu');
+      await driver.captureOnText(
+        'catalogue:keepReady',
+        'service-detail-tamil-nadu',
+      );
       await driver.press('catalogue:apply');
       await driver.press('apply:resume.resume');
       await driver.waitForPage(1);

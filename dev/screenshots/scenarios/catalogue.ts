@@ -2,6 +2,8 @@ import { remoteCommands } from '../../commands/remoteCommands';
 import { openAppLink } from '../openAppLink';
 import type { Scenario } from '../scenario';
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'services',

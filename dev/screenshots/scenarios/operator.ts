@@ -1,22 +1,7 @@
 import { WALLET_GATEWAY_ID, startPaymentContract } from '@arzi/domain';
 import { remoteCommands } from '../../commands/remoteCommands';
-import {
-  captureOnText,
-  getSandboxButton,
-  openPayment,
-  openTracker,
-  press,
-  pressPay,
-} from '../paymentSteps';
+import { createPaymentDriver } from '../paymentDriver';
 import type { Scenario, ScenarioContext } from '../scenario';
-
-function pressKey(context: ScenarioContext, key: string) {
-  return press(context, context.t(key));
-}
-
-function fill({ page, t }: ScenarioContext, key: string, text: string) {
-  return page.getByLabel(t(key), { exact: true }).last().fill(text);
-}
 
 function selectTab({ page, t }: ScenarioContext, key: string) {
   return page.getByRole('tab', { name: t(key) }).click();
@@ -51,42 +36,38 @@ async function drainWallet() {
   }
 }
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'operator-wallet',
     async run(context) {
+      const driver = createPaymentDriver(context);
       await drainWallet();
-      const application = await openPayment(context, SHOP_WALK_IN);
-      await captureOnText(
-        context,
+      const application = await driver.openPayment(SHOP_WALK_IN);
+      await driver.captureOnText(
         'payments:wallet.tooLow',
         'operator-low-balance',
       );
-      await pressKey(context, 'payments:wallet.topUp');
-      await pressKey(context, 'operator:topUp.submit');
+      await driver.press('payments:wallet.topUp');
+      await driver.press('operator:topUp.submit');
       await context.capture('operator-top-up-invalid');
-      await press(context, '₹2,000');
+      await context.page.getByText('₹2,000', { exact: true }).click();
       await context.capture('operator-top-up');
-      await press(context, context.t('payments:pay', { amount: '₹2,000' }));
-      await getSandboxButton(context, 'pay').click();
-      await captureOnText(
-        context,
-        'operator:topUp.done',
-        'operator-top-up-done',
-      );
-      await pressKey(context, 'common:done');
-      await pressPay(context, 'payments:pay', application);
-      await captureOnText(context, 'payments:paid.title', 'operator-paid');
+      await driver.press('payments:pay', { amount: '₹2,000' });
+      await driver.getSandboxButton('pay').click();
+      await driver.captureOnText('operator:topUp.done', 'operator-top-up-done');
+      await driver.press('common:done');
+      await driver.pressPay('payments:pay', application);
+      await driver.captureOnText('payments:paid.title', 'operator-paid');
       await openServiceCentre(context);
-      await pressKey(context, 'operator:statement.title');
-      await captureOnText(
-        context,
+      await driver.press('operator:statement.title');
+      await driver.captureOnText(
         'operator:statement.closing',
         'operator-statement',
       );
-      await pressKey(context, 'operator:statement.previousDay');
-      await captureOnText(
-        context,
+      await driver.press('operator:statement.previousDay');
+      await driver.captureOnText(
         'operator:statement.emptyTitle',
         'operator-statement-empty',
       );
@@ -95,6 +76,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'operator-home',
     async run(context) {
+      const driver = createPaymentDriver(context);
       await remoteCommands.createApplication({
         serviceId: 'mh-domicile',
         isWalkIn: true,
@@ -107,34 +89,27 @@ export const scenarios: Scenario[] = [
       });
       await remoteCommands.runJobs();
       await openServiceCentre(context);
-      await captureOnText(context, 'operator:print.output', 'operator-home');
+      await driver.captureOnText('operator:print.output', 'operator-home');
       await selectTab(context, 'operator:tabs.ready');
-      await captureOnText(context, 'operator:print.output', 'operator-ready');
+      await driver.captureOnText('operator:print.output', 'operator-ready');
       await context.page
-        .getByRole('button', {
-          name: context.t('operator:handover.action'),
-          exact: true,
-        })
+        .getByRole('button', { name: context.t('operator:handover.action') })
         .first()
         .click();
-      await captureOnText(
-        context,
+      await driver.captureOnText(
         'operator:handover.title',
         'operator-handover',
       );
-      await pressKey(context, 'operator:handover.confirm');
-      await context.page
-        .getByText(context.t('operator:handover.done'))
-        .waitFor();
+      await driver.press('operator:handover.confirm');
+      await driver.waitForText('operator:handover.done');
       await selectTab(context, 'operator:tabs.handedOver');
       await context.page
         .getByText(/^MH-BIRTH/)
         .first()
         .waitFor();
       await context.capture('operator-handed-over');
-      await fill(context, 'operator:search', 'Zubin');
-      await captureOnText(
-        context,
+      await driver.fill('operator:search', 'Zubin');
+      await driver.captureOnText(
         'operator:noMatches.title',
         'operator-no-match',
       );
@@ -143,13 +118,15 @@ export const scenarios: Scenario[] = [
   {
     name: 'operator-empty',
     async run(context) {
+      const driver = createPaymentDriver(context);
       await openServiceCentre(context, 'tn');
-      await captureOnText(context, 'operator:empty.all', 'operator-empty');
+      await driver.captureOnText('operator:empty.all', 'operator-empty');
     },
   },
   {
     name: 'operator-collection',
     async run(context) {
+      const driver = createPaymentDriver(context);
       const application = await remoteCommands.createApplication({
         serviceId: 'mh-birth',
         until: 'decided',
@@ -158,24 +135,22 @@ export const scenarios: Scenario[] = [
       await remoteCommands.mergeDocument(`applications/${application.id}`, {
         deliveryMode: 'kiosk',
       });
-      await openTracker(context, application);
+      await driver.openTracker(application);
       const code = await context.page.getByText(/^\d{8}$/).innerText();
       await context.capture('operator-collection-code');
       await openServiceCentre(context);
       await selectTab(context, 'operator:tabs.ready');
-      await pressKey(context, 'operator:collection.open');
-      await fill(context, 'operator:collection.number', application.number);
-      await fill(context, 'operator:collection.code', '00000000');
-      await pressKey(context, 'operator:collection.submit');
-      await captureOnText(
-        context,
+      await driver.press('operator:collection.open');
+      await driver.fill('operator:collection.number', application.number);
+      await driver.fill('operator:collection.code', '00000000');
+      await driver.press('operator:collection.submit');
+      await driver.captureOnText(
         'operator:collection.refused',
         'operator-collection-refused',
       );
-      await fill(context, 'operator:collection.code', code);
-      await pressKey(context, 'operator:collection.submit');
-      await captureOnText(
-        context,
+      await driver.fill('operator:collection.code', code);
+      await driver.press('operator:collection.submit');
+      await driver.captureOnText(
         'operator:collection.found',
         'operator-collection',
       );
@@ -184,17 +159,18 @@ export const scenarios: Scenario[] = [
   {
     name: 'operator-claim',
     async run(context) {
+      const driver = createPaymentDriver(context);
       await context.open({
         variant: 'citizen',
         login: 'citizen2',
         tenant: 'mh',
       });
-      await selectTab(context, 'common:tabs.profile');
-      await pressKey(context, 'account:profile.claim');
-      await fill(context, 'operator:claim.code', '4821 0093');
+      await driver.openTab('profile');
+      await driver.press('account:profile.claim');
+      await driver.fill('operator:claim.code', '4821 0093');
       await context.capture('claim');
-      await pressKey(context, 'operator:claim.submit');
-      await captureOnText(context, 'errors:claim-refused', 'claim-refused');
+      await driver.press('operator:claim.submit');
+      await driver.captureOnText('errors:claim-refused', 'claim-refused');
     },
   },
 ];

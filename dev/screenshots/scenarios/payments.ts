@@ -1,37 +1,30 @@
 import { POLLING_DURATION_MS, type Application } from '@arzi/domain';
 import { remoteCommands } from '../../commands/remoteCommands';
-import {
-  captureOnText,
-  getSandboxButton,
-  openPayment,
-  press,
-  pressPay,
-} from '../paymentSteps';
+import { createPaymentDriver } from '../paymentDriver';
 import type { Scenario } from '../scenario';
 
 async function readPaymentId({ id }: Application): Promise<string> {
   return (await remoteCommands.readDocument(`applications/${id}`))?.paymentId;
 }
 
+export const seedApplicationCount = 0;
+
 export const scenarios: Scenario[] = [
   {
     name: 'payment-retry',
     async run(context) {
-      const application = await openPayment(context, { serviceId: 'mh-shop' });
+      const driver = createPaymentDriver(context);
+      const application = await driver.openPayment({ serviceId: 'mh-shop' });
       await context.capture('payment');
-      await pressPay(context, 'payments:pay', application);
-      await getSandboxButton(context, 'cancel').waitFor();
+      await driver.pressPay('payments:pay', application);
+      await driver.getSandboxButton('cancel').waitFor();
       await context.capture('payment-gateway');
-      await getSandboxButton(context, 'cancel').click();
-      await captureOnText(
-        context,
-        'payments:failed.cancelled',
-        'payment-failed',
-      );
+      await driver.getSandboxButton('cancel').click();
+      await driver.captureOnText('payments:failed.cancelled', 'payment-failed');
       const cancelledId = await readPaymentId(application);
-      await pressPay(context, 'payments:retry', application);
-      await getSandboxButton(context, 'pay').click();
-      await captureOnText(context, 'payments:paid.viewReceipt', 'payment-paid');
+      await driver.pressPay('payments:retry', application);
+      await driver.getSandboxButton('pay').click();
+      await driver.captureOnText('payments:paid.viewReceipt', 'payment-paid');
       await remoteCommands.answerPayment(cancelledId, 'pay', {
         sendsCallback: true,
       });
@@ -42,19 +35,18 @@ export const scenarios: Scenario[] = [
   {
     name: 'payment-pending',
     async run(context) {
-      const application = await openPayment(context, { serviceId: 'mh-shop' });
-      await pressPay(context, 'payments:pay', application);
-      await getSandboxButton(context, 'pay').waitFor();
-      await press(context, context.t('common:back'));
-      await captureOnText(
-        context,
+      const driver = createPaymentDriver(context);
+      const application = await driver.openPayment({ serviceId: 'mh-shop' });
+      await driver.pressPay('payments:pay', application);
+      await driver.getSandboxButton('pay').waitFor();
+      await driver.press('common:back');
+      await driver.captureOnText(
         'payments:open.unfinished.title',
         'payment-unfinished',
       );
-      await press(context, context.t('payments:open.unfinished.action'));
-      await getSandboxButton(context, 'stayPending').click();
-      await captureOnText(
-        context,
+      await driver.press('payments:open.unfinished.action');
+      await driver.getSandboxButton('stayPending').click();
+      await driver.captureOnText(
         'payments:open.pending.title',
         'payment-pending',
       );
@@ -66,8 +58,7 @@ export const scenarios: Scenario[] = [
           ).toISOString(),
         },
       );
-      await captureOnText(
-        context,
+      await driver.captureOnText(
         'payments:open.checkAgain',
         'payment-check-again',
       );
@@ -76,32 +67,33 @@ export const scenarios: Scenario[] = [
   {
     name: 'payment-challan',
     async run(context) {
-      const application = await openPayment(context, { serviceId: 'mh-shop' });
+      const driver = createPaymentDriver(context);
+      const application = await driver.openPayment({ serviceId: 'mh-shop' });
       await context.page.getByRole('radio').last().click();
-      await pressPay(context, 'payments:pay', application);
-      await getSandboxButton(context, 'stayPending').click();
-      await captureOnText(
-        context,
+      await driver.pressPay('payments:pay', application);
+      await driver.getSandboxButton('stayPending').click();
+      await driver.captureOnText(
         'payments:open.challan.title',
         'payment-challan',
       );
-      await press(context, context.t('payments:cancel.action'));
-      await captureOnText(context, 'payments:cancel.title', 'payment-cancel');
+      await driver.press('payments:cancel.action');
+      await driver.captureOnText('payments:cancel.title', 'payment-cancel');
     },
   },
   {
     name: 'payment-offline',
     async run(context) {
-      const application = await openPayment(context, { serviceId: 'mh-shop' });
+      const driver = createPaymentDriver(context);
+      const application = await driver.openPayment({ serviceId: 'mh-shop' });
       await context.page.context().setOffline(true);
       await context.page
         .getByText(context.t('common:offline'))
         .last()
         .waitFor();
-      await pressPay(context, 'payments:pay', application);
-      await captureOnText(context, 'payments:queued.title', 'payment-queued');
+      await driver.pressPay('payments:pay', application);
+      await driver.captureOnText('payments:queued.title', 'payment-queued');
       await context.page.context().setOffline(false);
-      await captureOnText(context, 'outbox:payNow', 'payment-pay-now');
+      await driver.captureOnText('outbox:payNow', 'payment-pay-now');
     },
   },
 ];

@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { remoteCommands } from '../../commands/remoteCommands';
 import { openAppLink } from '../openAppLink';
 import type { Scenario, ScenarioContext } from '../scenario';
+import { createScreenDriver } from '../screenDriver';
 
 const { createApplication, actOnApplication, mergeDocument, runJobs } =
   remoteCommands;
@@ -24,14 +25,13 @@ async function openTracker(
   await waitForStage(context, stage);
 }
 
-function pressButton({ page, t }: ScenarioContext, key: string) {
-  return page.getByRole('button', { name: t(key), exact: true }).click();
-}
+export const seedApplicationCount = 0;
 
 export const scenarios: Scenario[] = [
   {
     name: 'tracker-payment',
     async run(context) {
+      const { press } = createScreenDriver(context);
       const { id } = await createApplication({ serviceId: 'mh-senior' });
       await openTracker(context, id, 'paymentDue');
       await context.capture('tracker-payment-due');
@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
       await runJobs();
       await waitForStage(context, 'inProcess');
       await context.capture('tracker-in-process');
-      await pressButton(context, 'tracking:withdraw.action');
+      await press('tracking:withdraw.action');
       await context.page
         .getByText(context.t('tracking:withdraw.title'))
         .waitFor();
@@ -52,6 +52,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'tracker-question',
     async run(context) {
+      const { press } = createScreenDriver(context);
       const { page, t, capture } = context;
       const { id } = await createApplication({
         serviceId: 'mh-income',
@@ -66,17 +67,17 @@ export const scenarios: Scenario[] = [
       await runJobs();
       await openTracker(context, id, 'question');
       await capture('tracker-question');
-      await pressButton(context, 'tracking:answers');
+      await press('tracking:answers');
       await page.getByText(t('tracking:facts.dueDate')).waitFor();
       await capture('answers');
-      await pressButton(context, 'common:back');
-      await pressButton(context, 'tracking:reply.title');
+      await press('common:back');
+      await press('tracking:reply.title');
       const commentField = page.getByLabel(t('tracking:reply.comment'));
       await commentField.waitFor();
       await capture('reply');
       await commentField.fill('I will bring the original to the office.');
       await page.context().setOffline(true);
-      await pressButton(context, 'tracking:reply.send');
+      await press('tracking:reply.send');
       await page.getByText(t('tracking:reply.queued')).waitFor();
       await capture('tracker-reply-queued');
     },
@@ -84,6 +85,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'tracker-citizen-step',
     async run(context) {
+      const { press } = createScreenDriver(context);
       const { page, t, capture } = context;
       const { id } = await createApplication({
         serviceId: 'mh-fire',
@@ -91,7 +93,7 @@ export const scenarios: Scenario[] = [
       });
       await openTracker(context, id, 'citizenStep');
       await capture('tracker-citizen-step');
-      await pressButton(context, 'tracking:reply.title');
+      await press('tracking:reply.title');
       await page.getByLabel(t('tracking:reply.comment')).waitFor();
       await capture('reply-citizen-step');
     },
@@ -129,6 +131,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'tracker-rejected',
     async run(context) {
+      const { press } = createScreenDriver(context);
       const { page, t, capture } = context;
       const { id } = await createApplication({
         serviceId: 'mh-domicile',
@@ -141,12 +144,12 @@ export const scenarios: Scenario[] = [
       await runJobs();
       await openTracker(context, id, 'rejected');
       await capture('tracker-rejected');
-      await pressButton(context, 'tracking:appeal.title');
+      await press('tracking:appeal.title');
       await page
         .getByLabel(t('tracking:appeal.grounds'))
         .fill('My school records cover the other eleven years.');
       await capture('appeal');
-      await pressButton(context, 'tracking:appeal.send');
+      await press('tracking:appeal.send');
       await waitForStage(context, 'appealPending');
       await capture('tracker-appeal');
     },

@@ -1,14 +1,13 @@
 import { personSchema } from '@arzi/domain';
-import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button, ConfirmDialog, IconButton, Screen } from '../../../components';
 import { FormFields } from '../../../components/form';
 import { useAction } from '../../../hooks';
 import { useBeneficiaries } from '../../../hooks/useBeneficiaries';
-import { isBackAction } from '../../../navigation/isBackAction';
 import type { ScreenProps } from '../../../navigation/stack';
+import { LeaveConfirmation } from '../../shared/LeaveConfirmation';
 import { ActionError } from '../../shared/signIn/ActionError';
 import { usePersonForm } from '../apply/usePersonForm';
 
@@ -21,33 +20,27 @@ export function EditBeneficiaryScreen({
   const { saveBeneficiary, removeBeneficiary } = useBeneficiaries();
   const form = usePersonForm('beneficiary', beneficiary);
   const isEdited = useStore(form.store, state => state.isEdited);
-  const [dialog, setDialog] = useState<'remove' | 'leave' | null>(null);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
 
-  // `popTo` is not a Back action, so it passes the guard below.
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.popTo('Beneficiaries');
+  // Closes after the render that lifts the leave confirmation.
+  useEffect(() => {
+    if (isFinished && navigation.isFocused()) {
+      navigation.goBack();
     }
-  }
-  usePreventRemove(isEdited, ({ data }) => {
-    if (isBackAction(data.action)) {
-      setDialog('leave');
-    } else {
-      navigation.dispatch(data.action);
-    }
-  });
+  }, [isFinished, navigation]);
 
   const save = useAction(async () => {
     const evaluation = form.validateFields();
     if (evaluation) {
       const person = personSchema.parse(evaluation.normalizedValues);
       await saveBeneficiary(person, beneficiary?.id);
-      closeScreen();
+      setIsFinished(true);
     }
   });
   const remove = useAction(async (id: string) => {
     await removeBeneficiary(id);
-    closeScreen();
+    setIsFinished(true);
   });
 
   return (
@@ -60,7 +53,7 @@ export function EditBeneficiaryScreen({
           <IconButton
             icon="trash-outline"
             label={t('beneficiaries.remove')}
-            onPress={() => setDialog('remove')}
+            onPress={() => setIsConfirmingRemoval(true)}
           />
         )
       }
@@ -78,26 +71,19 @@ export function EditBeneficiaryScreen({
       <FormFields form={form} />
       {beneficiary && (
         <ConfirmDialog
-          isVisible={dialog === 'remove'}
+          isVisible={isConfirmingRemoval}
           isDestructive
           isBusy={remove.isBusy}
           title={t('beneficiaries.removeTitle', { name: beneficiary.name })}
           message={t('beneficiaries.removeMessage')}
           confirmLabel={t('common:remove')}
           onConfirm={() => remove.run(beneficiary.id)}
-          onCancel={() => setDialog(null)}
+          onCancel={() => setIsConfirmingRemoval(false)}
         >
           <ActionError error={remove.error} />
         </ConfirmDialog>
       )}
-      <ConfirmDialog
-        isVisible={dialog === 'leave'}
-        isDestructive
-        title={t('beneficiaries.leaveTitle')}
-        confirmLabel={t('beneficiaries.leaveConfirm')}
-        onConfirm={closeScreen}
-        onCancel={() => setDialog(null)}
-      />
+      <LeaveConfirmation hasUnsavedInput={isEdited && !isFinished} />
     </Screen>
   );
 }

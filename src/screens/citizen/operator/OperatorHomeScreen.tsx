@@ -42,6 +42,7 @@ export function OperatorHomeScreen({
   return (
     <Screen
       title={t('title')}
+      background="muted"
       onBack={navigation.goBack}
       isScrollable={false}
       banner={<StatusBanner />}

@@ -68,6 +68,7 @@ export function TopUpForm({ failedPayment, onStarted }: Props) {
   return (
     <Screen
       title={t('topUp.title')}
+      background="muted"
       onBack={navigation.goBack}
       banner={<StatusBanner />}
       footer={

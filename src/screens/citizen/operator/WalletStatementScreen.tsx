@@ -141,6 +141,7 @@ export function WalletStatementScreen({
   return (
     <Screen
       title={t('statement.title')}
+      background="muted"
       onBack={navigation.goBack}
       isScrollable={false}
       banner={<StatusBanner />}

@@ -109,6 +109,7 @@ export function FeeForm({
     <Screen
       title={t('title')}
       subtitle={application.beneficiary.name}
+      background="muted"
       onBack={navigation.goBack}
       banner={<StatusBanner />}
       footer={footer}

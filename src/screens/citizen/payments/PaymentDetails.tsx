@@ -1,7 +1,7 @@
 import type { Payment } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
-import { KeyValueList, ReferenceCard, useToast } from '../../../components';
-import { useDevice } from '../../../hooks';
+import { KeyValueList, ReferenceCard } from '../../../components';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useFormat } from '../../../i18n';
 import { useGatewayName } from './useGatewayName';
 
@@ -12,23 +12,17 @@ interface Props {
 }
 
 export function PaymentDetails({ payment, subjectRows = [] }: Props) {
-  const { t } = useTranslation(['payments', 'common']);
+  const { t } = useTranslation('payments');
   const format = useFormat();
-  const { sharing } = useDevice();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const gatewayName = useGatewayName(payment);
   const isChallan = payment.gatewayKind === 'treasury';
-
-  function copyReference() {
-    sharing.copyText(payment.gatewayRef);
-    showToast(t('common:copied'));
-  }
 
   return (
     <ReferenceCard
       label={t(isChallan ? 'details.challan' : 'details.reference')}
       reference={payment.gatewayRef}
-      onCopy={copyReference}
+      onCopy={() => copyText(payment.gatewayRef)}
     >
       <KeyValueList
         rows={[

@@ -1,7 +1,8 @@
 import { hasSameName, type Application } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
-import { KeyValueList, ReferenceCard, useToast } from '../../../components';
-import { useDevice, useSession } from '../../../hooks';
+import { KeyValueList, ReferenceCard } from '../../../components';
+import { useSession } from '../../../hooks';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useFormat } from '../../../i18n';
 
 export function ApplicationNumberCard({
@@ -9,21 +10,15 @@ export function ApplicationNumberCard({
 }: {
   application: Application;
 }) {
-  const { t } = useTranslation(['tracking', 'common']);
+  const { t } = useTranslation('tracking');
   const format = useFormat();
-  const { sharing } = useDevice();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const { profile } = useSession();
   const isForSelf = profile && hasSameName(profile, application.beneficiary);
   const beneficiaryRow = {
     label: t('facts.beneficiary'),
     value: application.beneficiary.name,
   };
-
-  function copyNumber() {
-    sharing.copyText(application.number);
-    showToast(t('common:copied'));
-  }
 
   function formatFeeStatus({ feePaise, paymentStatus }: Application) {
     if (feePaise === 0) {
@@ -39,7 +34,7 @@ export function ApplicationNumberCard({
     <ReferenceCard
       label={t('facts.number')}
       reference={application.number}
-      onCopy={copyNumber}
+      onCopy={() => copyText(application.number)}
     >
       <KeyValueList
         rows={[

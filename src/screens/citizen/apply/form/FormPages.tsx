@@ -68,7 +68,7 @@ export function FormPages(props: Props) {
       }
     >
       <PageProgress
-        title={localize(page?.title) || t('form:details')}
+        title={page?.title ? localize(page.title) : t('form:details')}
         pageNumber={position + 1}
         pageCount={pageCount}
       />
