@@ -1,16 +1,19 @@
 import { claimApplicationContract, parseAccessCode } from '@arzi/domain';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
   IconCircle,
   Screen,
+  Stack,
   Text,
   useToast,
 } from '../../../components';
 import { useCall, useSession } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
+import { SPACING } from '../../../theme';
 import { ActionError } from '../../shared/signIn/ActionError';
 import { formatMobile } from '../../shared/signIn/formatMobile';
 import { StatusBanner } from '../../shared/status/StatusBanner';
@@ -57,17 +60,22 @@ export function ClaimApplicationScreen({
       onBack={navigation.goBack}
       banner={<StatusBanner />}
       footer={
-        <Button
-          label={t('claim.submit')}
-          isBusy={claim.isBusy}
-          onPress={submit}
-        />
+        <>
+          <ActionError error={claim.error} />
+          <Button
+            label={t('claim.submit')}
+            isBusy={claim.isBusy}
+            onPress={submit}
+          />
+        </>
       }
     >
-      <IconCircle icon="reader-outline" />
-      <Text color="secondaryText" isCentered>
-        {t('claim.intro', { mobile: formatMobile(mobile) })}
-      </Text>
+      <Stack style={styles.introduction}>
+        <IconCircle icon="reader-outline" />
+        <Text color="secondaryText" isCentered>
+          {t('claim.intro', { mobile: formatMobile(mobile) })}
+        </Text>
+      </Stack>
       <AccessCodeField
         control={control}
         name="code"
@@ -75,7 +83,10 @@ export function ClaimApplicationScreen({
         hint={t('claim.hint')}
         onSubmit={submit}
       />
-      <ActionError error={claim.error} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: SPACING.md },
+});

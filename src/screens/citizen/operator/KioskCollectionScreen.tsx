@@ -66,11 +66,18 @@ export function KioskCollectionScreen({ navigation }: Props) {
       onBack={navigation.goBack}
       banner={<StatusBanner />}
       footer={
-        <Button
-          label={t('collection.submit')}
-          isBusy={start.isBusy}
-          onPress={submit}
-        />
+        <>
+          {start.error?.code === 'claim-refused' ? (
+            <Notice tone="error" message={t('collection.refused')} />
+          ) : (
+            <ActionError error={start.error} />
+          )}
+          <Button
+            label={t('collection.submit')}
+            isBusy={start.isBusy}
+            onPress={submit}
+          />
+        </>
       }
     >
       <Text color="secondaryText">{t('collection.intro')}</Text>
@@ -93,11 +100,6 @@ export function KioskCollectionScreen({ navigation }: Props) {
         hint={t('collection.hint')}
         onSubmit={submit}
       />
-      {start.error?.code === 'claim-refused' ? (
-        <Notice tone="error" message={t('collection.refused')} />
-      ) : (
-        <ActionError error={start.error} />
-      )}
     </Screen>
   );
 }

@@ -125,7 +125,6 @@ export function OpenPayment({ payment, onOpenPage }: Props) {
           onPress={() => onOpenPage(payment)}
         />
       )}
-      {canCancelPayment(payment, now) && <CancelButton payment={payment} />}
     </>
   );
 
@@ -148,6 +147,7 @@ export function OpenPayment({ payment, onOpenPage }: Props) {
         />
       )}
       <PaymentDetails payment={payment} />
+      {canCancelPayment(payment, now) && <CancelButton payment={payment} />}
     </ResultScreen>
   );
 }

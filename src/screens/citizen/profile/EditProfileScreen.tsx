@@ -1,18 +1,9 @@
-import {
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ConfirmDialog,
-  Notice,
-  Screen,
-  useToast,
-} from '../../../components';
+import { Button, Notice, Screen, useToast } from '../../../components';
 import { useSession } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
+import { LeaveConfirmation } from '../../shared/LeaveConfirmation';
 import { ActionError } from '../../shared/signIn/ActionError';
 import { StatusBanner } from '../../shared/status/StatusBanner';
 import { ProfileFields } from './ProfileFields';
@@ -24,11 +15,8 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { form, save } = useProfileForm();
   const showToast = useToast();
   const [isSaved, setIsSaved] = useState(false);
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) =>
-    setLeaveAction(data.action),
-  );
+  // Closes after the render that lifts the leave confirmation.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -62,14 +50,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         <Notice tone="info" message={t('details.identityWarning')} />
       )}
       <ProfileFields form={form} />
-      <ConfirmDialog
-        isVisible={leaveAction !== null}
-        title={t('details.leaveTitle')}
-        confirmLabel={t('details.leaveConfirm')}
-        isDestructive
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
-        onCancel={() => setLeaveAction(null)}
-      />
+      <LeaveConfirmation hasUnsavedInput={form.formState.isDirty && !isSaved} />
     </Screen>
   );
 }
