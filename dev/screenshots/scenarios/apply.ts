@@ -9,7 +9,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'apply-income',
     async run(context) {
-      const { page, t, capture } = context;
+      const { page, capture } = context;
       const driver = await createApplyDriver(context, 'mh-income');
       const { name, dob, gender } = getLogin('citizen2');
       const { incomeProof, declaration, income, ...values } = driver.values;
@@ -76,7 +76,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'apply-offline',
     async run(context) {
-      const { page, capture } = context;
+      const { page } = context;
       const driver = await createApplyDriver(context, 'mh-birth');
       await driver.storeDraft({ hasConflict: true });
       await driver.openApp();
@@ -124,7 +124,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'apply-again',
     async run(context) {
-      const { page, t, capture } = context;
+      const { page, t } = context;
       const driver = await createApplyDriver(context, 'mh-senior');
       await remoteCommands.createApplication({
         serviceId: 'mh-senior',
@@ -166,7 +166,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'apply-saved-people',
     async run(context) {
-      const { page, t, capture } = context;
+      const { page, capture } = context;
       const driver = await createApplyDriver(context, 'mh-birth');
       await remoteCommands.deleteCollection('users/citizen2/beneficiaries');
       await driver.openApp();
