@@ -49,7 +49,7 @@ test('shows the field that only the server refuses', async () => {
   await fillBirthForm(app);
   await remoteCommands.setTime('2021-06-15T06:00:00Z');
   await submitReview();
-  await press('Correct');
+  await press('Fix it');
 
   expect(
     await screen.findByText('Enter 15 June 2021 or an earlier date'),

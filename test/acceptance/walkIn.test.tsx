@@ -63,6 +63,6 @@ test("prefills the walk-in's details, not the operator's", async () => {
 
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Sunita Pawar');
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(
-    '+919876543210',
+    '+91 98765 43210',
   );
 });
