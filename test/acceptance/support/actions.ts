@@ -1,11 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits until the control exists and is enabled, then presses it. */
 export async function press(name, role = 'button') {
-  const control = await waitFor(() =>
-    screen.getByRole(role, { name, disabled: false }),
-  );
-  fireEvent.press(control);
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export async function typeText(label, text) {
