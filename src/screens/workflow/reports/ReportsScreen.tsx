@@ -1,10 +1,11 @@
 import { createRecentRange, type DateRange } from '@arzi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipRow, Screen, Tabs } from '../../../components';
+import { Button, Screen, Tabs } from '../../../components';
 import { StatusBanner } from '../../shared/status/StatusBanner';
 import { AnalyticsTab } from './analytics/AnalyticsTab';
 import { ExportSheet } from './exports/ExportSheet';
+import { FilterRow } from './FilterRow';
 import { PendencyTab } from './pendency/PendencyTab';
 import { DEFAULT_DAY_COUNT, RangeFilter } from './RangeFilter';
 import { ScopeFilters } from './ScopeFilters';
@@ -24,12 +25,12 @@ export function ReportsScreen() {
   const range = selectedRange ?? createRecentRange(today, DEFAULT_DAY_COUNT);
 
   const filters = (
-    <ChipRow>
+    <FilterRow>
       {tabKey === 'analytics' && (
         <RangeFilter range={range} onChange={setSelectedRange} />
       )}
       <ScopeFilters {...scopeState} />
-    </ChipRow>
+    </FilterRow>
   );
   const subjects = {
     pendency: { kind: 'pendency', scope },
@@ -41,6 +42,7 @@ export function ReportsScreen() {
     <Screen
       isTabRoot
       isScrollable={false}
+      background="muted"
       title={t('common:tabs.reports')}
       banner={<StatusBanner />}
       actions={

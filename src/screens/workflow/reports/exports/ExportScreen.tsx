@@ -123,6 +123,7 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
   return (
     <Screen
       isScrollable={false}
+      background="muted"
       title={t('export.title')}
       banner={<StatusBanner />}
       footer={footer || undefined}

@@ -81,6 +81,7 @@ export function ExportsScreen({ navigation }: ScreenProps<'Exports'>) {
   return (
     <Screen
       isScrollable={false}
+      background="muted"
       title={t('export.listTitle')}
       banner={<StatusBanner />}
       onBack={navigation.goBack}

@@ -77,6 +77,7 @@ export function ReportApplicationsScreen({
   return (
     <Screen
       isScrollable={false}
+      background="muted"
       title={params.title}
       subtitle={params.subtitle}
       banner={<StatusBanner />}

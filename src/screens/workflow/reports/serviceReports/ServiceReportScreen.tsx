@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
-  ChipRow,
   EmptyState,
   KeyValueList,
   List,
@@ -24,6 +23,7 @@ import type { ScreenProps } from '../../../../navigation/stack';
 import { ResourceMarker } from '../../../shared/status/ResourceMarker';
 import { StatusBanner } from '../../../shared/status/StatusBanner';
 import { useStartExport } from '../exports/useStartExport';
+import { FilterRow } from '../FilterRow';
 import { DEFAULT_DAY_COUNT, RangeFilter } from '../RangeFilter';
 import { OfficeFilter } from '../ScopeFilters';
 import { useToday } from '../useReportScope';
@@ -66,14 +66,14 @@ export function ServiceReportScreen({
 
   const header = (
     <>
-      <ChipRow>
+      <FilterRow>
         <RangeFilter
           range={range}
           onChange={setRange}
           onClear={() => setRange(null)}
         />
         <OfficeFilter officeId={officeId} onChange={setOfficeId} />
-      </ChipRow>
+      </FilterRow>
       <ResourceMarker resource={resource} />
       {readCount > 0 && (
         <Notice
@@ -95,6 +95,7 @@ export function ServiceReportScreen({
   return (
     <Screen
       isScrollable={false}
+      background="muted"
       title={params.title}
       subtitle={format.localize(service?.name)}
       banner={<StatusBanner />}
