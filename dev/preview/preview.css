@@ -82,7 +82,9 @@ div:has(> input[role='switch']) > div:nth-child(2) {
   zoom: 2;
 }
 .large-text [data-testid='pinned-text'][dir],
-.large-text [data-testid='pinned-text'] > [dir] {
+.large-text
+  [data-testid='pinned-region']
+  [dir='auto']:not([aria-hidden='true'], [aria-hidden='true'] *) {
   zoom: 1.3 !important;
 }
 .large-text [data-testid='tab-bar'] [dir='auto'] {

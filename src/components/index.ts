@@ -56,5 +56,6 @@ export * from './templates/ResultScreen';
 export * from './templates/Screen';
 export * from './templates/TabBar';
 export { DesignProvider } from './DesignProvider';
+export { PinnedRegion } from './basics/PinnedRegion';
 export { useToast } from './overlays/Toast';
 export { ScrollBody } from './templates/ScrollBody';

@@ -24,3 +24,4 @@ export const MIN_TOUCH_SIZE = 48;
 export const MAX_PINNED_FONT_SCALE = 1.3;
 
 export type SpacingName = keyof typeof SPACING;
+export const SCRIM_OPACITY = 0.6;

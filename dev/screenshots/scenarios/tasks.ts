@@ -95,6 +95,7 @@ export const scenarios: Scenario[] = [
         comment: 'I have corrected the village.',
         values: { village: 'Lohegaon' },
       });
+      await createTask('domicile', 'Sameer Joshi', 2, 'scrutiny');
       await desk.openQueue('clerk');
       await desk.openTask('Farida Khan');
       await desk.captureOnText('tasks:history.before', 'task-reply');

@@ -32,7 +32,7 @@ export const scenarios: Scenario[] = [
       await capture('bulk-action');
       await desk.press('common:back');
       await desk.captureOnText('common:leave.title', 'bulk-leave');
-      await desk.press('common:cancel');
+      await desk.press('common:leave.cancel');
       await desk.press('bulk:action.forward', { taskCount: 3 });
       await desk.getButton('bulk:confirm').waitFor();
       await capture('bulk-confirmation');

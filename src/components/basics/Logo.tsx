@@ -1,5 +1,5 @@
 import { Path, Rect, Svg } from 'react-native-svg';
-import { MAX_PINNED_FONT_SCALE, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { Text } from './Text';
 import { Row } from './layout';
 
@@ -27,15 +27,7 @@ export function Logo({ name, size = 40 }: Props) {
           strokeLinejoin="round"
         />
       </Svg>
-      {name ? (
-        <Text
-          variant="title"
-          testID="pinned-text"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        >
-          {name}
-        </Text>
-      ) : null}
+      {name ? <Text variant="title">{name}</Text> : null}
     </Row>
   );
 }

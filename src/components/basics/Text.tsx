@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import {
   useTheme,
@@ -5,6 +6,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+import { MaxFontScaleContext } from './PinnedRegion';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -21,8 +23,10 @@ export function Text({
 }: Props) {
   const { colors } = useTheme();
   const typography = useTypography(variant);
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         styles.text,

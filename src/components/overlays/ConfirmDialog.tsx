@@ -2,8 +2,15 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { createThemedStyles, RADIUS, SPACING, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  RADIUS,
+  SCRIM_OPACITY,
+  SPACING,
+  useTheme,
+} from '../../theme';
 import { Button } from '../basics/Button';
+import { MaxFontScaleContext } from '../basics/PinnedRegion';
 import { Text } from '../basics/Text';
 import { Stack } from '../basics/layout';
 
@@ -50,37 +57,39 @@ export function ConfirmDialog({
       animationIn="fadeIn"
       animationInTiming={150}
       backdropColor={colors.scrim}
-      backdropOpacity={0.6}
+      backdropOpacity={SCRIM_OPACITY}
       deviceWidth={width}
       deviceHeight={height}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
     >
       <View style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {message ? <Text color="secondaryText">{message}</Text> : null}
-          {children}
-          <Stack gap="sm" style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t('cancel')}
-              variant="secondary"
-              isDisabled={isBusy}
-              onPress={onCancel}
-            />
-          </Stack>
-        </ScrollView>
+        <MaxFontScaleContext value={undefined}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message ? <Text color="secondaryText">{message}</Text> : null}
+            {children}
+            <Stack gap="sm" style={styles.buttons}>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                isBusy={isBusy}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel ?? t('cancel')}
+                variant="secondary"
+                isDisabled={isBusy}
+                onPress={onCancel}
+              />
+            </Stack>
+          </ScrollView>
+        </MaxFontScaleContext>
       </View>
     </Modal>
   );

@@ -8,8 +8,14 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, RADIUS, SPACING } from '../../theme';
+import {
+  createThemedStyles,
+  RADIUS,
+  SCRIM_OPACITY,
+  SPACING,
+} from '../../theme';
 import { IconButton } from '../basics/IconButton';
+import { MaxFontScaleContext } from '../basics/PinnedRegion';
 import { Text } from '../basics/Text';
 
 interface Props extends PropsWithChildren {
@@ -23,9 +29,12 @@ interface Props extends PropsWithChildren {
 const FULL_HEIGHT_SNAP_POINTS = ['95%'];
 
 function Backdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, styles.backdrop]}
+      opacity={SCRIM_OPACITY}
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
@@ -57,48 +66,51 @@ export function Sheet({
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <GestureHandlerRootView style={styles.container}>
-          <BottomSheet
-            accessible={false}
-            enablePanDownToClose
-            enableDynamicSizing={!isFullHeight}
-            snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            topInset={insets.top}
-            onClose={onClose}
-            backdropComponent={Backdrop}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={[
-                  styles.content,
-                  { paddingBottom: insets.bottom + SPACING.lg },
-                ]}
-              >
-                <View style={styles.header}>
-                  <Text role="heading" variant="heading">
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    label={t('close')}
-                    onPress={onClose}
-                  />
+      <MaxFontScaleContext value={undefined}>
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <GestureHandlerRootView style={styles.container}>
+            <BottomSheet
+              accessible={false}
+              enablePanDownToClose
+              enableDynamicSizing={!isFullHeight}
+              snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+              topInset={insets.top}
+              onClose={onClose}
+              backdropComponent={Backdrop}
+              backgroundStyle={styles.background}
+              handleIndicatorStyle={styles.handle}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  style={[
+                    styles.content,
+                    { paddingBottom: insets.bottom + SPACING.lg },
+                  ]}
+                >
+                  <View style={styles.header}>
+                    <Text role="heading" variant="heading">
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      label={t('close')}
+                      onPress={onClose}
+                    />
+                  </View>
+                  {children}
                 </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </GestureHandlerRootView>
+        </KeyboardAvoidingView>
+      </MaxFontScaleContext>
     </Modal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1 },
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { InverseSurface } from '../basics/InverseSurface';
 import { Text } from '../basics/Text';
@@ -18,12 +18,7 @@ export function OfflineBanner({ message, onPress }: Props) {
   const banner = (
     <InverseSurface style={styles.banner}>
       <Icon name="cloud-offline-outline" color="accent" />
-      <Text
-        testID="pinned-text"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        variant="small"
-        style={styles.text}
-      >
+      <Text variant="small" style={styles.text}>
         <Text variant="smallStrong">{t('offline')}</Text>
         {message ? ` ${message}` : null}
       </Text>

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTROL_HEIGHT, MAX_PINNED_FONT_SCALE, SPACING } from '../../theme';
+import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { InverseSurface } from '../basics/InverseSurface';
+import { PinnedRegion } from '../basics/PinnedRegion';
 import { Text } from '../basics/Text';
 import { SearchField, type SearchFieldProps } from '../inputs/SearchField';
 import { BuildingIllustration } from './BuildingIllustration';
@@ -40,37 +41,37 @@ export function BannerScreen({
 
   return (
     <ScreenFrame footer={footer} isTabRoot={isTabRoot} hasDarkHeader>
-      <InverseSurface style={[styles.header, { paddingTop: insets.top }]}>
-        {hasIllustration && (
-          <View
-            aria-hidden
-            testID="banner-illustration"
-            style={[styles.illustration, search && styles.aboveSearch]}
+      <PinnedRegion>
+        <InverseSurface style={[styles.header, { paddingTop: insets.top }]}>
+          {hasIllustration && (
+            <View
+              aria-hidden
+              testID="banner-illustration"
+              style={[styles.illustration, search && styles.aboveSearch]}
+            >
+              <BuildingIllustration />
+            </View>
+          )}
+          <View style={styles.topContent}>{topContent}</View>
+          <Text
+            role="heading"
+            variant="title"
+            style={[
+              styles.title,
+              hasIllustration && styles.illustratedTitle,
+              search && styles.titleAboveSearch,
+            ]}
           >
-            <BuildingIllustration />
+            {title}
+          </Text>
+        </InverseSurface>
+        {search && (
+          <View style={styles.search}>
+            <SearchField {...search} />
           </View>
         )}
-        <View style={styles.topContent}>{topContent}</View>
-        <Text
-          role="heading"
-          variant="title"
-          testID="pinned-text"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={[
-            styles.title,
-            hasIllustration && styles.illustratedTitle,
-            search && styles.titleAboveSearch,
-          ]}
-        >
-          {title}
-        </Text>
-      </InverseSurface>
-      {search && (
-        <View style={styles.search}>
-          <SearchField {...search} />
-        </View>
-      )}
-      {banner}
+        {banner}
+      </PinnedRegion>
       <View style={styles.body}>{children}</View>
     </ScreenFrame>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, MAX_PINNED_FONT_SCALE, SPACING } from '../../theme';
+import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 
@@ -26,25 +26,14 @@ export function HeaderBar({
       {onBack && (
         <IconButton icon="arrow-back" label={t('back')} onPress={onBack} />
       )}
-      <View
-        testID="pinned-text"
-        style={[styles.titles, isTabRoot && styles.inlineTitles]}
-      >
+      <View style={[styles.titles, isTabRoot && styles.inlineTitles]}>
         {title ? (
-          <Text
-            role="heading"
-            variant={isTabRoot ? 'title' : 'heading'}
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          >
+          <Text role="heading" variant={isTabRoot ? 'title' : 'heading'}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text
-            variant="small"
-            color="secondaryText"
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          >
+          <Text variant="small" color="secondaryText">
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme';
 import { InverseSurface } from '../basics/InverseSurface';
+import { PinnedRegion } from '../basics/PinnedRegion';
 import { Text } from '../basics/Text';
 import { Row } from '../basics/layout';
 import { HeaderBar } from './HeaderBar';
@@ -38,7 +39,7 @@ export function HeroScreen({
       <InverseSurface style={{ paddingTop: insets.top }}>
         <HeaderBar onBack={onBack} actions={actions} />
       </InverseSurface>
-      {banner}
+      <PinnedRegion>{banner}</PinnedRegion>
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
         <InverseSurface style={styles.hero}>
           {badges ? (

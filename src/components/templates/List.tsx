@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { SPACING, useTheme } from '../../theme';
 import { Stack } from '../basics/layout';
 import { SectionTitle } from '../content/SectionTitle';
 import { ErrorState } from '../states/ErrorState';
@@ -80,13 +80,14 @@ export function List<Item>({
       keyExtractor={item => getKey(item)}
       renderItem={renderRow}
       ListHeaderComponent={
-        header || errorNotice ? (
-          <Stack>
-            {header}
-            {errorNotice}
-          </Stack>
-        ) : null
+        <Stack>
+          {header}
+          {errorNotice}
+          {/* Replaces the list's own gap, so a header that renders nothing takes no space. */}
+          <View />
+        </Stack>
       }
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <View style={styles.placeholder}>{renderPlaceholder()}</View>
       }
@@ -109,4 +110,7 @@ export function List<Item>({
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  header: { marginBottom: -SPACING.md },
+  placeholder: { flexGrow: 1 },
+});

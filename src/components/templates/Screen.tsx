@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACING } from '../../theme';
+import { PinnedRegion } from '../basics/PinnedRegion';
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
 import { ScreenFrame } from './ScreenFrame';
 import { ScrollBody, type ScrollBodyProps } from './ScrollBody';
@@ -33,7 +34,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   return (
     <ScreenFrame footer={footer} background={background} isTabRoot={isTabRoot}>
-      <View
+      <PinnedRegion
         style={[
           styles.header,
           Boolean(title) && styles.divided,
@@ -50,8 +51,8 @@ export function Screen({
         {headerContent ? (
           <View style={styles.headerContent}>{headerContent}</View>
         ) : null}
-      </View>
-      {banner}
+      </PinnedRegion>
+      <PinnedRegion>{banner}</PinnedRegion>
       {isScrollable ? (
         <ScrollBody {...scrollProps}>{children}</ScrollBody>
       ) : (

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACING, useTheme } from '../../theme';
+import { PinnedRegion } from '../basics/PinnedRegion';
 import { ScreenStatusBar } from './ScreenStatusBar';
 
 interface Props extends PropsWithChildren {
@@ -39,9 +40,9 @@ export function ScreenFrame({
       <ScreenStatusBar isOnDark={isDark || hasDarkHeader} />
       <View style={styles.frame}>{children}</View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: footerPadding }]}>
+        <PinnedRegion style={[styles.footer, { paddingBottom: footerPadding }]}>
           {footer}
-        </View>
+        </PinnedRegion>
       ) : (
         <View style={{ height: bottomInset }} />
       )}

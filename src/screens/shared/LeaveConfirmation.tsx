@@ -25,6 +25,7 @@ export function LeaveConfirmation({
         isDestructive
         title={t('leave.title')}
         confirmLabel={t('leave.confirm')}
+        cancelLabel={t('leave.cancel')}
         onConfirm={() => navigation.dispatch(leaveAction)}
         onCancel={() => setLeaveAction(null)}
       />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice, OfflineBanner } from '../../../components';
 import {
@@ -9,7 +9,7 @@ import {
   useOutbox,
   useOutboxItemAction,
 } from '../../../hooks';
-import { SPACING } from '../../../theme';
+import { createThemedStyles, SPACING } from '../../../theme';
 
 /** Reports a lost connection and whatever waits in the outbox. */
 export function StatusBanner() {
@@ -22,6 +22,7 @@ export function StatusBanner() {
 
 function OutboxBanner() {
   const { t } = useTranslation('outbox');
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { items, isRetryScheduled } = useStore(useOutbox().store);
@@ -70,6 +71,12 @@ function OutboxBanner() {
   return notice && <View style={styles.notice}>{notice}</View>;
 }
 
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  notice: {
+    paddingHorizontal: SPACING.screen,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -124,7 +124,7 @@ function BulkActionForm({
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive={action === 'reject'}
-        title={`${label}?`}
+        title={t('confirmTitle', { action: label })}
         message={t('confirmMessage', { count: tasks.length })}
         confirmLabel={t(
           needsSignature(action, serviceVersion)

@@ -4,7 +4,6 @@ import { View, type ScrollView } from 'react-native';
 import { Row, Screen, StatusBadge, Tabs, Text } from '../../../components';
 import { useAppNavigation } from '../../../hooks';
 import { useFormat } from '../../../i18n';
-import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { StatusBanner } from '../../shared/status/StatusBanner';
 import { DeadlineBadge } from '../decision/DeadlineBadge';
 import { joinDetails } from '../decision/useTaskLabels';
@@ -44,10 +43,7 @@ export function TaskLayout({
   const headerContent = (
     <View>
       <Row isSpread isWrapping gap="xs">
-        <Text
-          variant="bodyStrong"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        >
+        <Text variant="bodyStrong">
           {application.kind === 'appeal'
             ? t('appeal.title', { serviceName })
             : serviceName}
@@ -58,11 +54,7 @@ export function TaskLayout({
           <DeadlineBadge task={application} />
         )}
       </Row>
-      <Text
-        variant="caption"
-        color="secondaryText"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-      >
+      <Text variant="caption" color="secondaryText">
         {joinDetails([
           application.number,
           t(`common:mode.${application.mode}`),

@@ -8,7 +8,7 @@ import {
   getBulkReportStore,
   listFailures,
 } from '../../../stores/bulkReportStore';
-import { SPACING } from '../../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme';
 import { ActionError } from '../../shared/signIn/ActionError';
 import { ResourceMarker } from '../../shared/status/ResourceMarker';
 import type { TaskSelection } from './useTaskSelection';
@@ -71,5 +71,5 @@ export function QueueListHeader({ queue, selection, isSearch }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, marginVertical: -SPACING.md },
+  row: { minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md },
 });

@@ -9,6 +9,7 @@ import {
   InverseSurface,
   MenuGroup,
   MenuRow,
+  PinnedRegion,
   Row,
   Sheet,
   Text,
@@ -51,7 +52,7 @@ export function SelectionBar({ selection }: { selection: TaskSelection }) {
   }
 
   return (
-    <>
+    <PinnedRegion>
       <InverseSurface
         style={[styles.bar, { paddingBottom: Math.max(bottom, SPACING.md) }]}
       >
@@ -102,7 +103,7 @@ export function SelectionBar({ selection }: { selection: TaskSelection }) {
           </MenuGroup>
         </Sheet>
       )}
-    </>
+    </PinnedRegion>
   );
 }
 
