@@ -17,7 +17,7 @@ textarea {
 }
 
 /* On a phone, a word that is wider than its row breaks instead of overflowing. */
-[dir='auto'] {
+[dir='auto']:not([aria-hidden='true']) {
   min-width: 0;
 }
 

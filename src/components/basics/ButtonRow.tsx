@@ -15,5 +15,5 @@ export function ButtonRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '25%', maxWidth: '100%' },
 });

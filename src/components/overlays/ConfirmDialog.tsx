@@ -103,6 +103,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  buttons: { marginTop: SPACING.md },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  buttons: { marginTop: SPACING.sm },
 }));
