@@ -30,7 +30,7 @@ export const serviceAlertKindSchema = z.enum([
   'serviceClosed',
   'serviceReopened',
 ]);
-export type ServiceAlertKind = z.infer<typeof serviceAlertKindSchema>;
+type ServiceAlertKind = z.infer<typeof serviceAlertKindSchema>;
 
 export const taskAlertKindSchema = z.enum([
   'newTask',

@@ -2,7 +2,7 @@ import type { User } from '../model/people';
 import type { Audience } from './notification';
 import { CHANNELS, type Channel } from './subscription';
 
-export type MessageChannel = Exclude<Channel, 'push'>;
+type MessageChannel = Exclude<Channel, 'push'>;
 type Contacts = Pick<User, 'pushToken' | 'mobile' | 'email'>;
 
 export const PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS = 2 * 60_000;

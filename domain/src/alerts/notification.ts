@@ -12,7 +12,7 @@ import { channelSchema } from './subscription';
 const audienceSchema = z.enum(['citizen', 'workflow']);
 export type Audience = z.infer<typeof audienceSchema>;
 
-export const alertLinkSchema = z.discriminatedUnion('type', [
+const alertLinkSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['application', 'service', 'task']), id: idSchema }),
   z.object({ type: z.literal('queue') }),
 ]);

@@ -22,7 +22,7 @@ export const subscriptionSchema = z.object({
   channels: z.array(channelSchema),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
-export type SubscriptionTarget = Pick<Subscription, 'targetType' | 'targetId'>;
+type SubscriptionTarget = Pick<Subscription, 'targetType' | 'targetId'>;
 
 export function getSubscriptionId(target: SubscriptionTarget): string {
   return `${target.targetType}_${target.targetId}`;

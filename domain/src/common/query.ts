@@ -1,4 +1,4 @@
-export type QueryOperator =
+type QueryOperator =
   | '=='
   | 'in'
   | 'array-contains'
@@ -12,7 +12,7 @@ export type QueryFilter = readonly [
   operator: QueryOperator,
   value: unknown,
 ];
-export type QueryOrder = readonly [field: string, direction: 'asc' | 'desc'];
+type QueryOrder = readonly [field: string, direction: 'asc' | 'desc'];
 
 /**
  * A Firestore query as data. The emulator does not enforce indexes, so every query is

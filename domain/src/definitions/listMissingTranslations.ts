@@ -8,7 +8,7 @@ export interface DefinitionText {
   text: LocalizedText;
 }
 
-export interface MissingTranslation {
+interface MissingTranslation {
   path: ProblemPath;
   language: string;
 }

@@ -8,7 +8,7 @@ import {
 } from '../common/primitives';
 import { modeSchema, roleSchema, serviceSchema } from '../model/catalogue';
 
-export const FIELD_TYPES = [
+const FIELD_TYPES = [
   'text',
   'number',
   'date',
@@ -56,13 +56,13 @@ const baseFieldSchema = z.object({
   reuseKey: fieldKeySchema.optional(),
 });
 
-export const formFieldSchema = baseFieldSchema.extend({
+const formFieldSchema = baseFieldSchema.extend({
   /** The columns of a `repeatingGroup`. Groups do not nest. */
   fields: z.array(baseFieldSchema).max(30).optional(),
 });
 export type FormField = z.infer<typeof formFieldSchema>;
 
-export const workflowStepSchema = z.object({
+const workflowStepSchema = z.object({
   id: idSchema,
   order: z.int(),
   /** For an automatic or web-service step, who takes over when a person is needed. */
@@ -97,7 +97,7 @@ export const workflowStepSchema = z.object({
 });
 export type WorkflowStep = z.infer<typeof workflowStepSchema>;
 
-export const ruleSchema = z.object({
+const ruleSchema = z.object({
   id: idSchema,
   when: expressionSchema,
   effect: z.enum(['require', 'hide', 'fee', 'route', 'invalid']),
@@ -108,7 +108,7 @@ export const ruleSchema = z.object({
 });
 export type Rule = z.infer<typeof ruleSchema>;
 
-export const serviceReportSchema = z.object({
+const serviceReportSchema = z.object({
   id: idSchema,
   name: localizedTextSchema,
   /** Field keys, or `application.<property>` for number, status, beneficiary, office, submittedOn, decidedOn and fee. */

@@ -30,7 +30,7 @@ export const MAX_QR_CONTENT_LENGTH = 1000;
 
 type QrField = [label: string, value: string];
 
-export interface QrClaims {
+interface QrClaims {
   tenantId: string;
   documentId: string;
   kind: DocumentKind;

@@ -9,7 +9,7 @@ import { listRows } from './formValues';
 import { getMaxRowCount } from './limits';
 import { readScalar } from './readScalar';
 
-export interface CarriedValues {
+interface CarriedValues {
   values: FormValues;
   /** The keys whose answer was dropped, or for a repeating group dropped in part. */
   droppedKeys: string[];

@@ -31,7 +31,7 @@ export interface FormEvaluation {
   annexures: FileRef[];
 }
 
-export interface EvaluationOptions {
+interface EvaluationOptions {
   /** `YYYY-MM-DD` in the tenant's time zone. The default is the current date in India. */
   today?: string;
   /** The normalised values of the service's other forms. */

@@ -9,7 +9,7 @@ import { parseTypedNumber } from './input/parseTypedNumber';
 import { MAX_TEXT_LENGTH, getMaxLength } from './limits';
 
 /** A value, an error, or neither when the input is empty. */
-export interface ScalarReading {
+interface ScalarReading {
   value?: unknown;
   error?: FieldError;
 }

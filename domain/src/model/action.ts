@@ -9,7 +9,7 @@ import type { QuerySpec } from '../common/query';
 import { applicationStatusSchema } from './application';
 import { roleSchema } from './catalogue';
 
-export const ACTION_TYPES = [
+const ACTION_TYPES = [
   'submit',
   'pay',
   'forward',

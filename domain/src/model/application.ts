@@ -13,7 +13,7 @@ import { modeSchema, roleSchema, tenantIdSchema } from './catalogue';
 import { fileRefSchema } from './files';
 import { personSchema } from './people';
 
-export const APPLICATION_STATUSES = [
+const APPLICATION_STATUSES = [
   'draft',
   'submitted',
   'awaiting_payment',

@@ -10,11 +10,11 @@ import {
 } from '../common/primitives';
 import type { QuerySpec } from '../common/query';
 
-export const MODES = ['online', 'kiosk', 'office'] as const;
+const MODES = ['online', 'kiosk', 'office'] as const;
 export const modeSchema = z.enum(MODES);
 export type Mode = z.infer<typeof modeSchema>;
 
-export const CATEGORIES = ['statutory', 'regulatory', 'utility'] as const;
+const CATEGORIES = ['statutory', 'regulatory', 'utility'] as const;
 export const TINTS = ['amber', 'red', 'blue', 'green', 'purple'] as const;
 
 /** Ionicons names that a department or a service may use. */

@@ -7,10 +7,7 @@ import {
 } from '../common/primitives';
 
 export const MAX_ANNEXURE_BYTES = 5 * 1024 * 1024;
-export const ANNEXURE_CONTENT_TYPES = [
-  'application/pdf',
-  'image/jpeg',
-] as const;
+const ANNEXURE_CONTENT_TYPES = ['application/pdf', 'image/jpeg'] as const;
 
 /** The value of a `file` field. The app chooses `id`, so a reference is complete before its upload. */
 export const fileRefSchema = z.object({

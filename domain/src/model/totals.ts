@@ -8,7 +8,7 @@ import {
 import type { Application } from './application';
 import { tenantIdSchema } from './catalogue';
 
-export const TOTAL_NAMES = [
+const TOTAL_NAMES = [
   'received',
   'reopened',
   'disposed',
@@ -34,7 +34,7 @@ export const totalsKeySchema = z.object({
   officeId: idSchema.nullable(),
   date: calendarDateSchema,
 });
-export type TotalsKey = z.infer<typeof totalsKeySchema>;
+type TotalsKey = z.infer<typeof totalsKeySchema>;
 
 /** `dailyTotals/{id}`: one service in one office on one day. */
 export const dailyTotalsSchema = totalsKeySchema.extend({

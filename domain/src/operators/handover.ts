@@ -31,7 +31,7 @@ export const handoverSchema = applicationSchema
     staffUid: idSchema,
     at: instantSchema,
   });
-export type Handover = z.infer<typeof handoverSchema>;
+type Handover = z.infer<typeof handoverSchema>;
 
 /** Whether the current decision has a document that somebody collects in person, and has not yet. */
 export function isAwaitingHandover(application: Application): boolean {

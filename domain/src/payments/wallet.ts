@@ -39,7 +39,7 @@ export const walletSchema = z.object({
   balancePaise: paiseSchema,
   entryCount: z.int().nonnegative(),
 });
-export type Wallet = z.infer<typeof walletSchema>;
+type Wallet = z.infer<typeof walletSchema>;
 
 /** `wallets/{uid}/ledger/{sequence}`. An entry is never changed or deleted. */
 export const ledgerEntrySchema = z.object({

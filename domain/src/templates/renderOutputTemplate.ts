@@ -3,7 +3,7 @@ import type { VersionContent } from '../definitions/schema';
 import { templateEngine } from './templateEngine';
 
 /** Display text: these properties, and each formatted field value under its key. */
-export interface TemplateContext {
+interface TemplateContext {
   [fieldKey: string]: unknown;
   application: { number: string; submittedOn: string };
   beneficiary: { name: string };

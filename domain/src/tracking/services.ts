@@ -1,7 +1,7 @@
 import { splitSearchTerms, joinSearchTexts, matchesTerms } from './searchTerms';
 import type { Department, Service, Tenant } from '../model/catalogue';
 
-export type ServiceSearchIndex = {
+type ServiceSearchIndex = {
   service: Service;
   nameText: string;
   fullText: string;

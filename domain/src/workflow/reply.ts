@@ -29,7 +29,7 @@ import {
 import { getStep } from './steps';
 import { getBeneficiary } from './submission';
 
-export interface ReplyEvaluation {
+interface ReplyEvaluation {
   compiledForm: CompiledForm;
   /** The flagged fields, and any that a changed answer reveals or makes invalid. */
   editableKeys: string[];

@@ -6,7 +6,7 @@ import type { Action, ActionType, Note } from '../model/action';
 import type { Application, ApplicationStatus } from '../model/application';
 import { WITH_APPLICANT_STATUSES, canChangeStatus } from './statuses';
 
-export type RecordedAction = Omit<Action, 'id' | 'status'> & {
+type RecordedAction = Omit<Action, 'id' | 'status'> & {
   /** The internal part of an official's action. */
   note: Pick<Note, 'actorName' | 'comment' | 'formData'> | null;
 };

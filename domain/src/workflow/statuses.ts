@@ -9,7 +9,7 @@ const PROCESSING_TRANSITIONS = [
 ] as const;
 
 /** Every change of status that is allowed. */
-export const STATUS_TRANSITIONS: Record<
+const STATUS_TRANSITIONS: Record<
   ApplicationStatus,
   readonly ApplicationStatus[]
 > = {

@@ -52,7 +52,7 @@ export const alertOfficials = handleJob(alertOfficialsJob, {
           channels: DEFAULT_CHANNELS,
           getValues: language => getApplicationValues(application, language),
         }),
-      { concurrency: 10 },
+      { concurrency: 10, stopOnError: false },
     );
   },
 });

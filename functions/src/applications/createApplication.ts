@@ -26,7 +26,7 @@ const RETRY_OPTIONS = {
 /** The last commit queued on each counter in this process. */
 const lastCommits = new Map<string, Promise<unknown>>();
 
-/** Lets one process's submits take turns, so that only separate instances race for a counter. */
+/** Serialises one process's submits, so that only separate instances race for a counter. */
 function queueCommit<Result>(
   counterPath: string,
   commit: () => Promise<Result>,

@@ -19,7 +19,7 @@ import { planFollowUpJobs } from './followUpJobs';
 import { readServiceVersion } from './serviceVersions';
 
 /** Reads go through `transaction` when it is set. */
-export type WorkflowContext = Context & { transaction?: Transaction };
+type WorkflowContext = Context & { transaction?: Transaction };
 
 /** The id of the first action that a request writes. Its existence marks a replay. */
 export function deriveRequestId(

@@ -4,7 +4,7 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { Providers } from '../providers';
 import type { Server } from './context';
 
-export type ProvidersFactory = (firestore: Firestore) => Providers;
+type ProvidersFactory = (firestore: Firestore) => Providers;
 
 export function createServer(
   app: App,

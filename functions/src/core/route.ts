@@ -3,7 +3,7 @@ import { limitPublicRequests, requireCaller } from './access';
 import type { CallerContext, PublicContext } from './context';
 
 /** Cloud Functions reads the body before the handler runs. `rawBody` is absent when there is none. */
-export type RouteRequest = Request & { rawBody?: Buffer };
+type RouteRequest = Request & { rawBody?: Buffer };
 
 interface RouteAddress {
   method: 'get' | 'post' | 'put';

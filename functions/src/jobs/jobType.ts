@@ -3,7 +3,7 @@ import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { Context } from '../core/context';
 
-export interface JobType<Schema extends z.ZodType> {
+interface JobType<Schema extends z.ZodType> {
   name: string;
   payloadSchema: Schema;
 }

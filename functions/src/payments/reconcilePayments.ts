@@ -9,11 +9,10 @@ import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { Context } from '../core/context';
 import type { ScheduledTask } from '../core/feature';
-import { listRecords } from '../core/records';
+import { iterateDocuments } from '../core/records';
 import { getPaymentReference } from './paymentStore';
 import { refreshPayment } from './settlePayment';
 
-const SWEEP_SIZE = 1000;
 const SWEEP_CONCURRENCY = 20;
 
 async function reconcilePayment(context: Context, payment: Payment) {
@@ -34,14 +33,11 @@ export const reconcilePayments: ScheduledTask = {
   name: 'reconcilePayments',
   schedule: 'every 2 minutes',
   async run(context) {
-    const duePayments = await listRecords(
-      context,
-      createDuePaymentsQuery(context.now),
-      paymentSchema,
-      SWEEP_SIZE,
+    await pMap(
+      iterateDocuments(context, createDuePaymentsQuery(context.now)),
+      snapshot =>
+        reconcilePayment(context, paymentSchema.parse(snapshot.data())),
+      { concurrency: SWEEP_CONCURRENCY, stopOnError: false },
     );
-    await pMap(duePayments, payment => reconcilePayment(context, payment), {
-      concurrency: SWEEP_CONCURRENCY,
-    });
   },
 };

@@ -12,7 +12,7 @@ export const connectorSettingsSchema = z.object({
 export type ConnectorSettings = z.infer<typeof connectorSettingsSchema>;
 
 /** One request and its reply. It is posted to `<url>/<name>`. */
-export interface ConnectorOperation<
+interface ConnectorOperation<
   Request extends z.ZodType,
   Response extends z.ZodType,
 > {

@@ -56,14 +56,14 @@ const refundOperation = {
   response: z.object({ refundRef: z.string().min(1).max(200) }),
 };
 
-export interface SignedCallback {
+interface SignedCallback {
   timestamp: string;
   signature: string;
   body: string;
 }
 
 /** A card gateway, a bank or a state treasury. Requests throw `provider-unavailable`. */
-export interface PaymentGateway {
+interface PaymentGateway {
   /** Repeating it for a `paymentId` returns the same order. */
   createOrder(
     request: OrderRequest,

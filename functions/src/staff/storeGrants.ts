@@ -7,10 +7,7 @@ import {
 } from '@arzi/domain';
 import type { Server } from '../core/context';
 
-export type StaffIdentity = Pick<
-  Staff,
-  'uid' | 'tenantId' | 'name' | 'contact'
->;
+type StaffIdentity = Pick<Staff, 'uid' | 'tenantId' | 'name' | 'contact'>;
 
 /**
  * Writes `staff/{uid}`, then the custom claims. Access needs both, so a failure between

@@ -17,7 +17,7 @@ export interface Expression {
   evaluate(variables: Variables): unknown;
 }
 
-export type ResultKind = 'condition' | 'amount';
+type ResultKind = 'condition' | 'amount';
 export type Compilation =
   | { expression: Expression; problem?: undefined }
   | { expression?: undefined; problem: UnlocatedProblem };
