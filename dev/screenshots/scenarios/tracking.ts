@@ -68,7 +68,7 @@ export const scenarios: Scenario[] = [
       await openTracker(context, id, 'question');
       await capture('tracker-question');
       await press('tracking:answers');
-      await page.getByText(t('tracking:facts.dueDate')).waitFor();
+      await page.getByText(t('tracking:facts.number')).waitFor();
       await capture('answers');
       await press('common:back');
       await press('tracking:reply.title');
