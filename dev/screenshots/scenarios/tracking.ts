@@ -12,7 +12,9 @@ async function waitForStage(
   { page, t }: ScenarioContext,
   stage: TrackingStage,
 ) {
-  await page.getByText(t(`tracking:stage.${stage}.title`)).waitFor();
+  await page
+    .getByRole('heading', { name: t(`tracking:stage.${stage}.title`) })
+    .waitFor();
   await page.getByLabel(t('common:timeline.done')).last().waitFor();
 }
 
@@ -31,7 +33,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'tracker-payment',
     async run(context) {
-      const { press } = createScreenDriver(context);
+      const driver = createScreenDriver(context);
       const { id } = await createApplication({ serviceId: 'mh-senior' });
       await openTracker(context, id, 'paymentDue');
       await context.capture('tracker-payment-due');
@@ -42,17 +44,14 @@ export const scenarios: Scenario[] = [
       await runJobs();
       await waitForStage(context, 'inProcess');
       await context.capture('tracker-in-process');
-      await press('tracking:withdraw.action');
-      await context.page
-        .getByText(context.t('tracking:withdraw.title'))
-        .waitFor();
-      await context.capture('tracker-withdraw');
+      await driver.press('tracking:withdraw.action');
+      await driver.captureOnText('tracking:withdraw.title', 'tracker-withdraw');
     },
   },
   {
     name: 'tracker-question',
     async run(context) {
-      const { press } = createScreenDriver(context);
+      const driver = createScreenDriver(context);
       const { page, t, capture } = context;
       const { id } = await createApplication({
         serviceId: 'mh-income',
@@ -67,25 +66,26 @@ export const scenarios: Scenario[] = [
       await runJobs();
       await openTracker(context, id, 'question');
       await capture('tracker-question');
-      await press('tracking:answers');
-      await page.getByText(t('tracking:facts.number')).waitFor();
-      await capture('answers');
-      await press('common:back');
-      await press('tracking:reply.title');
+      await driver.press('tracking:answers');
+      await driver.captureOnText('tracking:facts.number', 'answers');
+      await driver.press('common:back');
+      await driver.press('tracking:reply.title');
       const commentField = page.getByLabel(t('tracking:reply.comment'));
       await commentField.waitFor();
       await capture('reply');
       await commentField.fill('I will bring the original to the office.');
       await page.context().setOffline(true);
-      await press('tracking:reply.send');
-      await page.getByText(t('tracking:reply.queued')).waitFor();
-      await capture('tracker-reply-queued');
+      await driver.press('tracking:reply.send');
+      await driver.captureOnText(
+        'tracking:reply.queued',
+        'tracker-reply-queued',
+      );
     },
   },
   {
     name: 'tracker-citizen-step',
     async run(context) {
-      const { press } = createScreenDriver(context);
+      const driver = createScreenDriver(context);
       const { page, t, capture } = context;
       const { id } = await createApplication({
         serviceId: 'mh-fire',
@@ -93,7 +93,7 @@ export const scenarios: Scenario[] = [
       });
       await openTracker(context, id, 'citizenStep');
       await capture('tracker-citizen-step');
-      await press('tracking:reply.title');
+      await driver.press('tracking:reply.title');
       await page.getByLabel(t('tracking:reply.comment')).waitFor();
       await capture('reply-citizen-step');
     },
@@ -102,14 +102,17 @@ export const scenarios: Scenario[] = [
     name: 'tracker-delivered',
     async run(context) {
       const { page, t, capture } = context;
+      const driver = createScreenDriver(context);
       const { id } = await createApplication({
         serviceId: 'mh-birth',
         until: 'decided',
       });
       await runJobs();
       await openTracker(context, id, 'delivered');
-      await page.getByText(t('tracking:feedback.question')).waitFor();
-      await capture('tracker-delivered');
+      await driver.captureOnText(
+        'tracking:feedback.question',
+        'tracker-delivered',
+      );
       await page.getByLabel(t('common:starCount', { count: 4 })).click();
       await page.getByLabel(t('tracking:feedback.comment')).waitFor();
       await capture('feedback');
@@ -131,7 +134,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'tracker-rejected',
     async run(context) {
-      const { press } = createScreenDriver(context);
+      const driver = createScreenDriver(context);
       const { page, t, capture } = context;
       const { id } = await createApplication({
         serviceId: 'mh-domicile',
@@ -144,36 +147,34 @@ export const scenarios: Scenario[] = [
       await runJobs();
       await openTracker(context, id, 'rejected');
       await capture('tracker-rejected');
-      await press('tracking:appeal.title');
+      await driver.press('tracking:appeal.title');
       await page
         .getByLabel(t('tracking:appeal.grounds'))
         .fill('My school records cover the other eleven years.');
       await capture('appeal');
-      await press('tracking:appeal.send');
+      await driver.press('tracking:appeal.send');
       await waitForStage(context, 'appealPending');
       await capture('tracker-appeal');
     },
   },
   {
     name: 'applications',
-    async run({ open, page, t, capture }) {
+    async run(context) {
+      const { open, page, t, capture } = context;
+      const driver = createScreenDriver(context);
       await createApplication({ serviceId: 'mh-birth', until: 'decided' });
       await createApplication({ serviceId: 'mh-shop', until: 'inspection' });
       await createApplication({ serviceId: 'mh-fire', until: 'confirmation' });
       await runJobs();
       await open({ variant: 'citizen', login: 'citizen', tenant: 'mh' });
-      await page
-        .getByRole('tab', { name: t('common:tabs.applications') })
-        .click();
+      await driver.openTab('applications');
       await page
         .getByRole('progressbar', { name: t('tracking:progress') })
         .first()
         .waitFor();
       await page.getByText(t('common:status.delivered')).first().waitFor();
       await capture('applications');
-      await page
-        .getByRole('button', { name: t('common:search'), exact: true })
-        .click();
+      await driver.press('common:search');
       await page.getByLabel(t('tracking:list.search')).fill('birth');
       await capture('applications-search');
     },

@@ -17,6 +17,7 @@ import { useApplication, useCall } from '../../../hooks';
 import { useSavedInput } from '../../../hooks/useSavedInput';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/stack';
+import { SPACING } from '../../../theme';
 import { StatusBanner } from '../../shared/status/StatusBanner';
 
 export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>) {
@@ -77,4 +78,6 @@ export function FeedbackScreen({ route, navigation }: ScreenProps<'Feedback'>) {
   );
 }
 
-const styles = StyleSheet.create({ rating: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  rating: { alignItems: 'center', paddingVertical: SPACING.md },
+});

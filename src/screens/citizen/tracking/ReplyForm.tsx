@@ -33,7 +33,7 @@ interface Props extends LoadedApplication {
 }
 
 export function ReplyForm({ input, ...loaded }: Props) {
-  const { t } = useTranslation(['tracking', 'common']);
+  const { t } = useTranslation(['tracking', 'form']);
   const navigation = useAppNavigation();
   const showToast = useToast();
   const device = useDevice();
@@ -46,6 +46,7 @@ export function ReplyForm({ input, ...loaded }: Props) {
   const isReturn = application.query?.kind === 'return';
   const isEmpty =
     isReturn && reply.changedKeys.length === 0 && input.comment.trim() === '';
+  const commentLabel = t('reply.comment');
   const emptyError = t(
     fields.length > 0 ? 'reply.changeRequired' : 'reply.commentRequired',
   );
@@ -120,8 +121,11 @@ export function ReplyForm({ input, ...loaded }: Props) {
       {fields.length > 0 && <FormFields form={form} fields={fields} />}
       <TextField
         multiline
-        label={t('reply.comment')}
-        hint={isReturn ? undefined : t('common:optional')}
+        label={
+          isReturn
+            ? commentLabel
+            : t('form:optionalLabel', { label: commentLabel })
+        }
         value={input.comment}
         maxLength={MAX_COMMENT_LENGTH}
         error={hasAttempted && isEmpty ? emptyError : undefined}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Text } from '../../../../components';
 import { useDraftStore } from '../../../../hooks/useDrafts';
-import { MAX_PINNED_FONT_SCALE, SPACING } from '../../../../theme';
+import { SPACING } from '../../../../theme';
 
 /** A phone while the latest change is only on this phone, and a cloud once it is synced. */
 export function SavedMarker({ draftId }: { draftId: string }) {
@@ -24,12 +24,7 @@ export function SavedMarker({ draftId }: { draftId: string }) {
         size={18}
         color="success"
       />
-      <Text
-        testID="pinned-text"
-        variant="caption"
-        color="secondaryText"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-      >
+      <Text variant="caption" color="secondaryText">
         {t('form.saved')}
       </Text>
     </View>

@@ -1,8 +1,21 @@
 import type { Service } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, IconRow, ResultScreen } from '../../../../components';
+import {
+  Button,
+  Card,
+  IconRow,
+  ListCard,
+  ResultScreen,
+  SectionTitle,
+} from '../../../../components';
 import { useCatalogue } from '../../../../hooks';
 import { useFormat } from '../../../../i18n';
+
+const MODE_ICONS = {
+  online: 'phone-portrait-outline',
+  kiosk: 'storefront-outline',
+  office: 'business-outline',
+} as const;
 
 interface Props {
   title: string;
@@ -30,21 +43,24 @@ export function NotOfferedStep({ title, service, onBack }: Props) {
         {service.modes.map(mode => (
           <IconRow
             key={mode}
-            icon="navigate-outline"
+            icon={MODE_ICONS[mode]}
             text={t(`notOffered.${mode}`)}
           />
         ))}
       </Card>
       {service.modes.includes('office') && offices.length > 0 && (
-        <Card title={t('notOffered.offices')}>
+        <>
+          <SectionTitle title={t('notOffered.offices')} />
           {offices.map(office => (
-            <IconRow
+            <ListCard
               key={office.id}
               icon="business-outline"
-              text={localize(office.name)}
+              tint="blue"
+              title={localize(office.name)}
+              subtitle={localize(office.address)}
             />
           ))}
-        </Card>
+        </>
       )}
     </ResultScreen>
   );
