@@ -23,10 +23,23 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+// Tamil has wide glyphs and long words, which would break mid-word at the usual sizes.
+const TAMIL_SIZES: Partial<
+  Record<TextVariant, { fontSize: number; lineHeight: number }>
+> = {
+  display: { fontSize: 22, lineHeight: 32 },
+  title: { fontSize: 19, lineHeight: 28 },
+  heading: { fontSize: 17, lineHeight: 26 },
+};
+
 /** `fontFamily` is the asset's file name (Android) and PostScript name (iOS). */
 export function useTypography(variant: TextVariant) {
   const { i18n } = useTranslation();
-  const { fontSize, lineHeight, weight } = TEXT_VARIANTS[variant];
-  const family = FONT_FAMILIES[i18n.language as Language];
-  return { fontSize, lineHeight, fontFamily: `${family}-${weight}` };
+  const language = i18n.language as Language;
+  const { weight, ...size } = TEXT_VARIANTS[variant];
+  return {
+    ...size,
+    ...(language === 'ta' && TAMIL_SIZES[variant]),
+    fontFamily: `${FONT_FAMILIES[language]}-${weight}`,
+  };
 }

@@ -35,7 +35,7 @@ interface Props extends PropsWithChildren {
   check: ScanCheck;
   /** Replaces the summary that the status would give. */
   summary?: Summary;
-  /** Shown above "Scan another", which then becomes secondary. */
+  /** Shown below "Scan another", which then becomes secondary. */
   primaryAction?: ReactNode;
 }
 
@@ -84,13 +84,13 @@ export function ScanResultView({
       onBack={navigation.goBack}
       footer={
         <>
-          {primaryAction}
           <Button
             variant={primaryAction ? 'secondary' : 'primary'}
             icon="scan-outline"
             label={t('scanAnother')}
             onPress={navigation.goBack}
           />
+          {primaryAction}
         </>
       }
     >

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   EmptyState,
   InverseSurface,
@@ -11,7 +11,6 @@ import {
 } from '../../../components';
 import { useDevice } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/stack';
-import { SPACING } from '../../../theme';
 import { Viewfinder } from './Viewfinder';
 
 type CameraState = 'asking' | 'granted' | 'denied' | 'unavailable';
@@ -55,9 +54,27 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     }
   }
 
+  const isBlocked = cameraState === 'denied' || cameraState === 'unavailable';
+
   return (
-    <Screen title={t('title')} onBack={navigation.goBack} isScrollable={false}>
-      {cameraState === 'denied' || cameraState === 'unavailable' ? (
+    <Screen
+      title={t('title')}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={
+        !isBlocked && (
+          <>
+            <Text variant="bodyStrong" isCentered>
+              {t('hint')}
+            </Text>
+            <Text variant="small" color="secondaryText" isCentered>
+              {t('worksOffline')}
+            </Text>
+          </>
+        )
+      }
+    >
+      {isBlocked ? (
         <ScrollBody>
           <EmptyState
             icon="camera-outline"
@@ -75,24 +92,14 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
         </ScrollBody>
       ) : (
         <InverseSurface style={styles.fill}>
-          <View style={styles.fill}>
-            {cameraState === 'granted' && (
-              <camera.QrScannerView
-                isActive={isFocused}
-                onScan={openResult}
-                onUnavailable={() => setCameraState('unavailable')}
-              />
-            )}
-            <Viewfinder />
-          </View>
-          <View style={styles.hint}>
-            <Text variant="bodyStrong" isCentered>
-              {t('hint')}
-            </Text>
-            <Text variant="small" color="secondaryText" isCentered>
-              {t('worksOffline')}
-            </Text>
-          </View>
+          {cameraState === 'granted' && (
+            <camera.QrScannerView
+              isActive={isFocused}
+              onScan={openResult}
+              onUnavailable={() => setCameraState('unavailable')}
+            />
+          )}
+          <Viewfinder />
         </InverseSurface>
       )}
     </Screen>
@@ -101,5 +108,4 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hint: { gap: SPACING.xs, padding: SPACING.xl },
 });

@@ -32,14 +32,14 @@ export function NoRoleScreen() {
       footer={
         <>
           <Button
-            label={t('noRole.checkAgain')}
-            isBusy={checkAgain.isBusy}
-            onPress={checkAgain.run}
-          />
-          <Button
             variant="secondary"
             label={t('signOut.action')}
             onPress={signOut.run}
+          />
+          <Button
+            label={t('noRole.checkAgain')}
+            isBusy={checkAgain.isBusy}
+            onPress={checkAgain.run}
           />
         </>
       }
