@@ -5,6 +5,8 @@ import { text } from 'node:stream/consumers';
 import { runWithEmulators } from '../dev/emulators/startEmulators';
 
 const jestArguments = process.argv.slice(2);
+// Many tests make providers fail on purpose, and each failure is logged.
+const logArguments = process.env.ARZI_TEST_LOGS === 'true' ? [] : ['--silent'];
 const maxWorkers =
   process.env.ARZI_TEST_WORKERS ?? String(Math.min(availableParallelism(), 4));
 
@@ -49,7 +51,7 @@ async function runStages(stages) {
   for (const stage of stages) {
     // Firestore leaves a 45 s timer behind after terminate().
     const [exitCode] = await once(
-      spawnJest(stage, ['--forceExit'], 'inherit'),
+      spawnJest(stage, ['--forceExit', ...logArguments], 'inherit'),
       'exit',
     );
     if (exitCode !== 0) {
