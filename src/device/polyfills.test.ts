@@ -3,6 +3,7 @@ import { getFunctions } from 'firebase/functions';
 
 it("keeps the region of the callables despite React Native's URL", async () => {
   // What a phone has before the entry point runs.
+  // eslint-disable-next-line @react-native/no-deep-imports
   global.URL = require('react-native/Libraries/Blob/URL').URL;
   require('./polyfills');
   const app = initializeApp({ projectId: 'sample' });
