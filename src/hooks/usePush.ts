@@ -84,7 +84,7 @@ export function usePushRegistration() {
 /** Shows and acknowledges the account's pushes, and opens the one that the user presses. */
 export function usePushMessages(audience: Audience) {
   const { t } = useTranslation('alerts');
-  const { dependencies, services } = useAppCore();
+  const { dependencies, services, session } = useAppCore();
   const { device, push } = dependencies;
   const { uid } = useSession();
   const { openAlert } = useAlertActions();
@@ -92,7 +92,9 @@ export function usePushMessages(audience: Audience) {
   const reportError = useEffectEvent(useErrorReporter());
 
   const showMessage = useEffectEvent(async (message: PushMessage) => {
-    if (message.uid !== uid || message.audience !== audience) {
+    // A message can arrive between sign-out, which empties the tray, and the unmount.
+    const signedInUid = session.getState().account?.uid;
+    if (message.uid !== signedInUid || message.audience !== audience) {
       return;
     }
     const { id, title, body, link } = message;
