@@ -66,6 +66,7 @@ function CancelButton({ payment }: Pick<Props, 'payment'>) {
       />
       <ConfirmDialog
         isVisible={isConfirming}
+        isDestructive
         isBusy={cancel.isBusy}
         title={t('cancel.title')}
         message={t('cancel.message')}
