@@ -81,7 +81,6 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 .large-text [dir='auto']:not([aria-hidden='true'], [aria-hidden='true'] *) {
   zoom: 2;
 }
-.large-text [data-testid='pinned-text'][dir],
 .large-text
   [data-testid='pinned-region']
   [dir='auto']:not([aria-hidden='true'], [aria-hidden='true'] *) {

@@ -1,11 +1,8 @@
-import { createExportsQuery } from '@arzi/domain';
+import { createExportsQuery, localizeText } from '@arzi/domain';
 import type { Locator } from 'playwright-core';
 import { remoteCommands } from '../../commands/remoteCommands';
 import type { Scenario, ScenarioContext } from '../scenario';
-
-function pressButton({ page, t }: ScenarioContext, key: string) {
-  return page.getByRole('button', { name: t(key), exact: true }).click();
-}
+import { createScreenDriver } from '../screenDriver';
 
 function getText({ page, t }: ScenarioContext, key: string) {
   return page.getByText(t(`reports:${key}`), { exact: true }).last();
@@ -67,7 +64,9 @@ async function captureServiceReport(context: ScenarioContext) {
     'services/mh-income/versions/1',
   );
   await openTab(context, 'serviceReports');
-  const entry = page.getByText(version?.reports[0].name[language]);
+  const entry = page.getByText(
+    localizeText(version?.reports[0].name, language),
+  );
   await entry.waitFor();
   await capture('reports-service-reports');
   await entry.click();
@@ -79,18 +78,21 @@ async function captureServiceReport(context: ScenarioContext) {
 
 async function captureExport(context: ScenarioContext) {
   const { page, capture, language } = context;
+  const desk = createScreenDriver(context);
   const service = await remoteCommands.readDocument('services/mh-income');
   await remoteCommands.deleteCollection('exports');
   await openTab(context, 'pendency');
-  await pressButton(context, 'reports:export.action');
+  await desk.press('reports:export.action');
   await getText(context, 'export.listLink').waitFor();
   await capture('reports-export-sheet');
   await getText(context, 'export.listLink').click();
   await getText(context, 'export.emptyTitle').waitFor();
   await capture('reports-exports-empty');
-  await pressButton(context, 'reports:export.start');
-  await page.getByRole('radio', { name: service?.name[language] }).click();
-  await pressButton(context, 'reports:export.start');
+  await desk.press('reports:export.start');
+  await page
+    .getByRole('radio', { name: localizeText(service?.name, language) })
+    .click();
+  await desk.press('reports:export.start');
   await page.getByText(/manifest\.json/).waitFor();
   await capture('reports-export-ready');
 
@@ -111,10 +113,7 @@ async function captureExport(context: ScenarioContext) {
     await getText(context, `export.notice.${state}`).waitFor();
     await capture(`reports-export-${state}`);
   }
-  await page
-    .getByRole('button', { name: context.t('common:back') })
-    .last()
-    .click();
+  await desk.press('common:back');
   await capture('reports-exports');
 }
 

@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, type Tint } from '../../theme';
 import type { IconName } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { TintedIcon } from '../basics/TintedIcon';
 import { Card } from './Card';
+
+// Above this text size, each card takes its own row.
+const MAX_PAIRED_FONT_SCALE = 1.3;
 
 interface Props {
   label: string;
@@ -20,8 +23,14 @@ export function StatCard({
   tint = 'amber',
   caption,
 }: Props) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card style={styles.card}>
+    <Card
+      style={[
+        styles.card,
+        fontScale > MAX_PAIRED_FONT_SCALE && styles.fullWidth,
+      ]}
+    >
       {icon && <TintedIcon icon={icon} tint={tint} size={36} />}
       <View>
         <Text variant="title">{value}</Text>
@@ -45,4 +54,5 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: SPACING.sm,
   },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -1,6 +1,6 @@
 import { AGE_BANDS, type AgeBand, type PendencyCell } from '@arzi/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text, Touchable } from '../../../../components';
 import { useAppNavigation } from '../../../../hooks';
 import { useFormat } from '../../../../i18n';
@@ -22,6 +22,7 @@ const BAND_TONES: Record<AgeBand['id'], Tone> = {
 };
 /** Four cells must fit a 320-point screen. */
 const MAX_CELL_FONT_SCALE = 1.3;
+const MIN_LABEL_WIDTH = 80;
 
 function formatBand({ minDays, maxDays }: AgeBand): string {
   return maxDays === null ? `>${minDays - 1}` : `${minDays}–${maxDays}`;
@@ -72,6 +73,8 @@ export function BandRow({
   const { tones } = useTheme();
   const format = useFormat();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
+  const labelStyle = { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale };
 
   function renderCell(band: AgeBand, index: number) {
     const count = bandCounts[index] ?? 0;
@@ -115,7 +118,7 @@ export function BandRow({
       {onPressLabel ? (
         <Touchable
           aria-label={t('pendency.showSteps', { service: label })}
-          style={[styles.label, styles.link]}
+          style={[labelStyle, styles.link]}
           onPress={onPressLabel}
         >
           <Text variant="captionStrong" color="link">
@@ -123,7 +126,7 @@ export function BandRow({
           </Text>
         </Touchable>
       ) : (
-        <View style={styles.label}>
+        <View style={labelStyle}>
           <Text variant={isTotal ? 'smallStrong' : 'caption'}>{label}</Text>
         </View>
       )}
@@ -140,7 +143,6 @@ const useStyles = createThemedStyles(() => ({
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  label: { flexGrow: 1, flexBasis: 80 },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cells: { flexDirection: 'row', gap: SPACING.xs, marginLeft: 'auto' },
   column: { width: MIN_TOUCH_SIZE },
