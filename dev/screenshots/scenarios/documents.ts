@@ -10,7 +10,7 @@ async function openMyDocuments(context: ScenarioContext, login: string) {
   const app = createScreenDriver(context);
   await context.open({ variant: 'citizen', login, tenant: 'mh' });
   await app.openTab('profile');
-  await app.press('documents:myDocuments');
+  await app.press('account:profile.documents');
 }
 
 async function captureHolderScreens(context: ScenarioContext) {

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
+import { MaxFontScaleContext } from '../basics/PinnedRegion';
 import { useInputStyles } from './useInputStyles';
 
 export interface SearchFieldProps {
@@ -24,6 +26,7 @@ export function SearchField(inputProps: SearchFieldProps) {
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { fontFamily, fontSize } = useTypography('body');
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <View style={[inputStyles.frame, styles.pill]}>
       <Icon name="search" size={20} color="secondaryText" />
@@ -33,6 +36,7 @@ export function SearchField(inputProps: SearchFieldProps) {
         aria-label={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={maxFontScale}
         returnKeyType="search"
         placeholderTextColor={colors.placeholder}
         style={[inputStyles.text, { fontFamily, fontSize }]}
