@@ -10,6 +10,7 @@ import {
   type DisplayVariant,
 } from './displayVariants';
 import type { Scenario } from './scenario';
+import { trackFirestoreChannels } from './trackFirestoreChannels';
 
 const ACTION_TIMEOUT_MS = 45_000;
 const MAX_FRAME_COUNT = 8;
@@ -49,6 +50,7 @@ export async function runScenario(
     timezoneId: 'Asia/Kolkata',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const closeFirestoreChannels = trackFirestoreChannels(page);
   const pageErrors: Error[] = [];
   page.on('pageerror', error => pageErrors.push(error));
   const i18n = createI18n(language);
@@ -97,6 +99,7 @@ export async function runScenario(
       : error;
   } finally {
     await page.close();
+    await closeFirestoreChannels();
   }
   if (pageErrors.length > 0) {
     throw new AggregateError(pageErrors, 'The page threw an error');
