@@ -55,6 +55,16 @@ test('selecting the whole step includes tasks beyond the loaded page', async () 
   expect(await screen.findByText('23 selected')).toBeOnTheScreen();
 });
 
+test('going back with a typed comment asks first', async () => {
+  await createTasks('birth');
+  await startDesk('registrar');
+  await selectWholeStep();
+  await openBulkAction('Approve 2');
+  await typeText('Comment', 'Checked against the register');
+  await press('Back');
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
 test('one official form is stored on every task', async () => {
   const tasks = await createTasks('income', { until: 'enquiry' });
   await startDesk('talathi');
