@@ -130,13 +130,11 @@ test('it holds the bytes of every annexure', () => {
 
 test('the manifest lists each part with its hash', () => {
   expect(JSON.parse(parts.at(-1).bytes.toString()).parts).toEqual(
-    parts
-      .slice(0, -1)
-      .map(({ name, bytes }) => ({
-        name,
-        size: bytes.length,
-        sha256: hashBytes(bytes),
-      })),
+    parts.slice(0, -1).map(({ name, bytes }) => ({
+      name,
+      size: bytes.length,
+      sha256: hashBytes(bytes),
+    })),
   );
 });
 

@@ -21,16 +21,14 @@ async function createStaff(uid, tenantId, role, departmentId) {
     roles: access.roles,
     departmentIds: access.departmentIds,
   });
-  await server.firestore
-    .doc(`staff/${uid}`)
-    .set({
-      formatVersion: 1,
-      uid,
-      tenantId,
-      name: uid,
-      contact: `${uid}@example.test`,
-      ...access,
-    });
+  await server.firestore.doc(`staff/${uid}`).set({
+    formatVersion: 1,
+    uid,
+    tenantId,
+    name: uid,
+    contact: `${uid}@example.test`,
+    ...access,
+  });
 }
 
 function publishAs(
