@@ -16,8 +16,6 @@ interface PreviousDevice {
   };
 }
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 function createFakeStorage(storedItems: Map<string, string>): KeyValueStorage {
   return {
     getItem: async key => storedItems.get(key) ?? null,
