@@ -10,21 +10,24 @@ const logArguments = process.env.ARZI_TEST_LOGS === 'true' ? [] : ['--silent'];
 const maxWorkers =
   process.env.ARZI_TEST_WORKERS ?? String(Math.min(availableParallelism(), 4));
 
+// The emulators slow down as they gather listeners and function processes, so each stage starts its own.
 const STAGES = [
   { projects: ['unit', 'app'], needsEmulators: false, maxWorkers },
   { projects: ['server'], needsEmulators: true, maxWorkers },
   // These share one emulator project and its clock, so their files run one at a time.
-  {
-    projects: ['acceptance', 'browser'],
+  ...['1/3', '2/3', '3/3'].map(shard => ({
+    projects: ['acceptance'],
     needsEmulators: true,
     maxWorkers: '1',
-  },
+    shard,
+  })),
+  { projects: ['browser'], needsEmulators: true, maxWorkers: '1' },
 ];
 
 function spawnJest(stage, extraArguments, stdio) {
   const stageArguments = [
-    '--maxWorkers',
-    stage.maxWorkers,
+    `--maxWorkers=${stage.maxWorkers}`,
+    `--shard=${stage.shard ?? '1/1'}`,
     '--selectProjects',
     ...stage.projects,
   ];
@@ -47,16 +50,14 @@ async function hasTests(stage) {
   return /\.test\.tsx?$/m.test(listing);
 }
 
-async function runStages(stages) {
-  for (const stage of stages) {
-    // Firestore leaves a 45 s timer behind after terminate().
-    const [exitCode] = await once(
-      spawnJest(stage, ['--forceExit', ...logArguments], 'inherit'),
-      'exit',
-    );
-    if (exitCode !== 0) {
-      process.exitCode = 1;
-    }
+async function runStage(stage) {
+  // Firestore leaves a 45 s timer behind after terminate().
+  const [exitCode] = await once(
+    spawnJest(stage, ['--forceExit', ...logArguments], 'inherit'),
+    'exit',
+  );
+  if (exitCode !== 0) {
+    process.exitCode = 1;
   }
 }
 
@@ -66,10 +67,10 @@ async function runTests() {
   if (stages.length === 0) {
     throw new Error(`No test file matches ${jestArguments.join(' ')}`);
   }
-  await runStages(stages.filter(stage => !stage.needsEmulators));
-  const emulatorStages = stages.filter(stage => stage.needsEmulators);
-  if (emulatorStages.length > 0) {
-    await runWithEmulators(() => runStages(emulatorStages));
+  for (const stage of stages) {
+    await (stage.needsEmulators
+      ? runWithEmulators(() => runStage(stage))
+      : runStage(stage));
   }
 }
 

@@ -1,11 +1,23 @@
 import http from 'node:http';
 import net from 'node:net';
 import XMLHttpRequest from 'xhr2';
+import { createChannelTracker } from '../../../dev/emulators/firestoreChannels';
 
 const realFetch = global.fetch;
 const droppedCallableNames = new Set();
 const releasesByCallableName = new Map();
+// A connection of its own for each request, since keep-alive sockets cause ECONNRESET.
+const channelTracker = createChannelTracker(
+  url =>
+    new Promise((resolve, reject) =>
+      http
+        .get(url, { agent: false }, response => resolve(response.resume()))
+        .on('error', reject),
+    ),
+);
 let isConnected = true;
+
+export const endFirestoreChannels = channelTracker.endChannels;
 
 export function setConnected(nextIsConnected) {
   isConnected = nextIsConnected;
@@ -48,6 +60,11 @@ async function fetchIfConnected(url, options) {
 }
 
 class QuietRequest extends XMLHttpRequest {
+  open(method, url, ...parameters) {
+    channelTracker.recordRequest(url);
+    super.open(method, url, ...parameters);
+  }
+
   // Firestore passes an empty string as the body of a GET, which xhr2 warns about.
   send(body) {
     super.send(body || undefined);

@@ -8,7 +8,7 @@ import { PORTS } from '../../../dev/emulators/ports';
 import { CitizenApp } from '../../../src/app/CitizenApp';
 import { WorkflowApp } from '../../../src/app/WorkflowApp';
 import { createFakeDevice } from '../../support/device/createFakeDevice';
-import { resetNetwork, setConnected } from './network';
+import { endFirestoreChannels, resetNetwork, setConnected } from './network';
 import { testClock } from './server';
 
 const APPS = { citizen: CitizenApp, workflow: WorkflowApp };
@@ -43,6 +43,7 @@ async function launchApp(variant, device, startOptions, recordedErrors) {
     stopRunningApp = async () => {};
     view?.unmount();
     await deleteApp(dependencies.auth.app);
+    await endFirestoreChannels();
   };
   await applyStartOptions(dependencies, startOptions);
   const App = APPS[variant];
