@@ -57,12 +57,12 @@ export async function runWithEmulators<Result>(
     () => false,
   );
   const emulators = isRunning ? null : await startEmulators();
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => process.exit(1));
-  }
+  const exit = () => process.exit(1);
+  process.on('SIGINT', exit).on('SIGTERM', exit);
   try {
     return await task();
   } finally {
     await emulators?.stop();
+    process.off('SIGINT', exit).off('SIGTERM', exit);
   }
 }

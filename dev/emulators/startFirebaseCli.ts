@@ -95,6 +95,7 @@ export async function startFirebaseCli({
   process.once('exit', interrupt);
 
   async function stop() {
+    process.off('exit', interrupt);
     interrupt();
     await Promise.allSettled([exit]);
   }

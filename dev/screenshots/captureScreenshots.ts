@@ -35,7 +35,7 @@ function parseCommandLine() {
   };
 }
 
-/** Seeds the emulators for each file, so that no file depends on another's data. */
+/** Each file gets new emulators, so that it inherits neither another's data nor its listeners. */
 async function runScenarios(
   browser: Browser,
   scenarioFiles: ScenarioFile[],
@@ -44,28 +44,30 @@ async function runScenarios(
 ) {
   const captures: { filePath: string; display: DisplayVariant }[] = [];
   for (const { scenarios, seedApplicationCount } of scenarioFiles) {
-    let isSeeded = false;
-    for (const scenario of scenarios) {
-      if (!isSeeded) {
-        await seedEmulators(seedApplicationCount);
-        isSeeded = true;
+    await runWithEmulators(async () => {
+      let isSeeded = false;
+      for (const scenario of scenarios) {
+        if (!isSeeded) {
+          await seedEmulators(seedApplicationCount);
+          isSeeded = true;
+        }
+        try {
+          await runScenario(browser, scenario, {
+            language,
+            displays,
+            outputDirectory: OUTPUT_DIRECTORY,
+            onCapture: (filePath, display) =>
+              captures.push({ filePath, display }),
+          });
+          console.log(`PASS ${scenario.name}`);
+        } catch (error) {
+          console.error(`FAIL ${scenario.name}`, error);
+          process.exitCode = 1;
+          // The scenario may have stopped with an outage or the clock still set.
+          isSeeded = false;
+        }
       }
-      try {
-        await runScenario(browser, scenario, {
-          language,
-          displays,
-          outputDirectory: OUTPUT_DIRECTORY,
-          onCapture: (filePath, display) =>
-            captures.push({ filePath, display }),
-        });
-        console.log(`PASS ${scenario.name}`);
-      } catch (error) {
-        console.error(`FAIL ${scenario.name}`, error);
-        process.exitCode = 1;
-        // The scenario may have stopped with an outage or the clock still set.
-        isSeeded = false;
-      }
-    }
+    });
   }
 
   for (const display of displays) {
@@ -90,9 +92,9 @@ async function captureScreenshots() {
   const preview = await startBundledPreview();
   try {
     const browser = await launchChromium();
-    await runWithEmulators(() =>
-      runScenarios(browser, scenarioFiles, language, displays),
-    ).finally(() => browser.close());
+    await runScenarios(browser, scenarioFiles, language, displays).finally(() =>
+      browser.close(),
+    );
   } finally {
     await preview.stop();
   }
