@@ -44,6 +44,9 @@ async function runScenarios(
 ) {
   const captures: { filePath: string; display: DisplayVariant }[] = [];
   for (const { scenarios, seedApplicationCount } of scenarioFiles) {
+    if (scenarios.length === 0) {
+      continue;
+    }
     await runWithEmulators(async () => {
       let isSeeded = false;
       for (const scenario of scenarios) {
